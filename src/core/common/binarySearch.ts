@@ -1,0 +1,11 @@
+/** Returns the index of the first of the ascending `values` that is > `limit`, or their count. */
+export function findFirstAbove(values: ArrayLike<number>, limit: number): number {
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (values[middle] > limit) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

@@ -1,0 +1,3 @@
+import type { OperationDescriptor } from '../types';
+
+export const MOTION_OPERATIONS: OperationDescriptor[] = [];

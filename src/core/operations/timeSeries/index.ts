@@ -1,0 +1,3 @@
+import type { OperationDescriptor } from '../types';
+
+export const TIME_SERIES_OPERATIONS: OperationDescriptor[] = [];

@@ -1,0 +1,18 @@
+import type { RunData } from '../buffers/RunData';
+import type { Unsubscribe } from '../common/Emitter';
+
+export interface RunControls {
+  setParameter(bufferId: string, value: number): void;
+  pressButton(bindings: readonly string[]): void;
+  deleteTableRow(bufferId: string, rowIndex: number): void;
+  clearTable(bufferId: string): void;
+}
+
+/** A run as views see it: live, saved or being analysed again. */
+export interface RunSource {
+  readonly run: RunData;
+  /** `null` makes the controls read-only. */
+  readonly controls: RunControls | null;
+  /** Calls `listener` when buffers may have changed. */
+  subscribe(listener: () => void): Unsubscribe;
+}

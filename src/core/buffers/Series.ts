@@ -14,9 +14,10 @@ export class Series {
   generation = 0;
   /** Increases with each append or reset. */
   version = 0;
-  private storage: Float64Array = new Float64Array(0);
+  /** Public for loops that cannot afford a call per value; replaced when the series grows. */
+  storage: Float64Array = new Float64Array(0);
   /** Absolute index of `storage[0]`. */
-  private storageOffset = 0;
+  storageOffset = 0;
 
   /** Wraps `values` without copying; `values[0]` gets the index `startIndex`. */
   static fromValues(values: Float64Array, startIndex = 0): Series {

@@ -88,7 +88,11 @@ export class Acquisition {
     else this.stopFunctions.push(stop);
   }
 
-  private createContext(id: string, source: InputKind | 'speaker', isSparse: boolean): InputContext {
+  private createContext(
+    id: string,
+    source: InputKind | 'speaker',
+    isSparse: boolean,
+  ): InputContext {
     const feed = new InputFeed(this.engine, id, isSparse);
     this.feeds.set(id, feed);
     return {

@@ -14,5 +14,5 @@ export interface RunSource {
   /** `null` makes the controls read-only. */
   readonly controls: RunControls | null;
   /** Calls `listener` when buffers may have changed. */
-  subscribe(listener: () => void): Unsubscribe;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
 }

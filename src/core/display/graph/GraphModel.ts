@@ -1,0 +1,136 @@
+import { scaleLinear } from 'd3-scale';
+import type { RunData } from '../../buffers/RunData';
+import type { ViewElement } from '../../experiment/elementSchema';
+import { getBoundValues, getElementUnit } from '../readouts';
+import { type Axis, fitDomain, getExtent } from './axis';
+import { decimateTrace, type Points, type Range } from './decimateTrace';
+import { getTraces, splitGraphBindings, type Trace } from './traces';
+
+const EMPTY_TIME_DOMAIN: Range = [0, 10];
+const EMPTY_DOMAIN: Range = [0, 1];
+const MIN_TIME_SPAN_SECONDS = 2;
+
+export interface GraphSeries extends Points {
+  name: string;
+  colorIndex: number;
+}
+
+/** Everything needed to draw a graph, as plain data. */
+export interface GraphData {
+  series: GraphSeries[];
+  xAxis: Axis;
+  yAxis: Axis;
+  xUnit: string;
+  yUnit: string;
+  /** Name of the x quantity, unless that is time. */
+  xName: string;
+  /** The finite y extent of the drawn points; `null` if there is nothing to draw. */
+  yExtent: Range | null;
+  /** Values of the element's `levelBindings`. */
+  levels: number[];
+  /** Slope and intercept from the element's `lineBindings`. */
+  line: [slope: number, intercept: number] | null;
+}
+
+/** Overrides the automatic axes, as when the user zooms. */
+export interface Viewport {
+  xDomain?: Range | null;
+  yDomain?: Range | null;
+  isLogX?: boolean;
+  isLogY?: boolean;
+}
+
+/** Prepares one graph element for drawing. Remembers its axes so that they do not jump. */
+export class GraphModel {
+  private xDomain: Range | null = null;
+  private yDomain: Range | null = null;
+
+  constructor(private readonly element: ViewElement) {}
+
+  /** `columnCount` is the plot's width in points. */
+  getData(run: Pick<RunData, 'buffers'>, columnCount: number, viewport: Viewport = {}): GraphData {
+    const { element } = this;
+    const traces = getTraces(element, run);
+    const { isTimeAxis } = traces[0];
+    const [logXValue] = getBoundValues(element.logXBinding ? [element.logXBinding] : [], run);
+    const isLogX = viewport.isLogX ?? Boolean(logXValue);
+    const isLogY = viewport.isLogY ?? element.logScale;
+
+    const xRange = viewport.xDomain ?? this.getFixedXRange(traces);
+    const series = traces.map((trace, index) => ({
+      name: trace.name,
+      colorIndex: (element.colorIndex ?? 0) + index,
+      ...decimateTrace(trace, { columnCount, xRange, isLogX }),
+    }));
+
+    const levels = getBoundValues(element.levelBindings, run);
+    const [slope = NaN, intercept = 0] = getBoundValues(element.lineBindings, run);
+    const xLists = series.map(({ x }) => x);
+    const yLists = series.map(({ y }) => y);
+    const yExtent = getExtent(yLists, isLogY);
+    const yRange = viewport.yDomain ?? toRange(element.min, element.max);
+    const levelExtent = yExtent && getExtent([yExtent, levels], isLogY);
+
+    const isScatterPlot = !isTimeAxis && (!traces[0].isSorted || element.graphStyle === 'points');
+    this.xDomain = chooseDomain(xRange, isLogX, getExtent(xLists, isLogX), (extent) =>
+      isScatterPlot
+        ? fitDomain(extent, this.xDomain, isLogX)
+        : fitSortedDomain(extent, isTimeAxis && !isLogX),
+    );
+    this.yDomain = chooseDomain(yRange, isLogY, levelExtent, (extent) =>
+      fitDomain(extent, this.yDomain, isLogY),
+    );
+
+    const { xBuffer } = splitGraphBindings(element, run);
+    const emptyXDomain = isTimeAxis ? EMPTY_TIME_DOMAIN : EMPTY_DOMAIN;
+    return {
+      series,
+      xAxis: { domain: this.xDomain ?? (isLogX ? [1, 1000] : emptyXDomain), isLog: isLogX },
+      yAxis: { domain: this.yDomain ?? (isLogY ? [1, 1000] : EMPTY_DOMAIN), isLog: isLogY },
+      xUnit: isTimeAxis ? 's' : element.xUnit || (xBuffer?.definition.unit ?? ''),
+      yUnit: getElementUnit(element, run),
+      xName: isTimeAxis ? '' : (xBuffer?.definition.name ?? ''),
+      yExtent,
+      levels,
+      line: Number.isFinite(slope + intercept) ? [slope, intercept] : null,
+    };
+  }
+
+  private getFixedXRange(traces: readonly Trace[]): Range | null {
+    const { xMin, xMax, windowSeconds } = this.element;
+    if (windowSeconds === 0 || !traces[0].isTimeAxis) return toRange(xMin, xMax);
+    const lastTimes = traces
+      .filter((trace) => trace.endIndex > trace.startIndex)
+      .map((trace) => trace.getX(trace.endIndex - 1));
+    const endTime = Math.max(windowSeconds, ...lastTimes);
+    return [endTime - windowSeconds, endTime];
+  }
+}
+
+function toRange(min: number, max: number): Range | null {
+  return min < max ? [min, max] : null;
+}
+
+function chooseDomain(
+  fixedRange: Range | null,
+  isLog: boolean,
+  extent: Range | null,
+  fitExtent: (extent: Range) => Range,
+): Range | null {
+  if (!fixedRange) return extent && fitExtent(extent);
+  if (!isLog || fixedRange[0] > 0) return fixedRange;
+  // A logarithmic axis cannot start at 0: it starts at the first positive value instead.
+  return toRange(extent?.[0] ?? Infinity, fixedRange[1]);
+}
+
+/** A time axis that starts with the run grows in round steps; any other fits its data exactly. */
+function fitSortedDomain([min, max]: Range, isTimeAxis: boolean): Range {
+  const startsWithRun =
+    isTimeAxis && min >= 0 && min <= Math.max(0.25 * max, MIN_TIME_SPAN_SECONDS);
+  if (!startsWithRun) return max > min ? [min, max] : [min, min + 1];
+  const [, end] = scaleLinear()
+    .domain([0, Math.max(max, MIN_TIME_SPAN_SECONDS)])
+    .nice(8)
+    .domain();
+  return [0, end];
+}

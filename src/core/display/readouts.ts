@@ -1,0 +1,93 @@
+import { getBufferName } from '../buffers/DataBuffer';
+import { getBuffer, type RunData } from '../buffers/RunData';
+import type { ViewElement } from '../experiment/elementSchema';
+import { type CoordinateFormat, formatCoordinates } from './formatCoordinates';
+import { formatMeasurement, formatNumber, NO_VALUE } from './formatNumber';
+
+type Buffers = Pick<RunData, 'buffers'>;
+
+export interface Readout {
+  /** The large text. */
+  value: string;
+  /** The small text after it: uncertainty and unit. */
+  suffix: string;
+}
+
+export interface Status {
+  text: string;
+  detail: string;
+  tone: 'neutral' | 'good' | 'warning';
+}
+
+const NOTE_NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];
+const A4_FREQUENCY_HZ = 440;
+const A4_MIDI_NUMBER = 69;
+
+/** Returns the element's label, or else the name of its last binding. */
+export function getElementLabel(element: ViewElement, run: Buffers): string {
+  const bufferId = element.bindings[element.type === 'graph' ? element.bindings.length - 1 : 0];
+  return element.label || (bufferId ? getBufferName(getBuffer(run, bufferId)) : '');
+}
+
+export function getElementUnit(element: ViewElement, run: Buffers): string {
+  const bufferId = element.bindings[element.type === 'graph' ? element.bindings.length - 1 : 0];
+  return element.unit || (bufferId ? getBuffer(run, bufferId).definition.unit : '');
+}
+
+export function getBoundValues(bindings: readonly string[], run: Buffers): number[] {
+  return bindings.map((bufferId) => getBuffer(run, bufferId).getLastValue());
+}
+
+/** Returns the text of a `value` element. */
+export function getReadout(
+  element: ViewElement,
+  run: Buffers,
+  coordinateFormat: CoordinateFormat | null = element.coordFormat,
+): Readout {
+  const [value, secondValue] = getBoundValues(element.bindings, run);
+  const unit = getElementUnit(element, run);
+  if (coordinateFormat && isCoordinateElement(element)) {
+    return { value: formatCoordinates(value, secondValue, coordinateFormat), suffix: '' };
+  }
+  if (element.valueFormat === 'note') return formatNote(value);
+  if (element.options.length > 0) return { value: element.options[value] ?? NO_VALUE, suffix: '' };
+  if (Number.isFinite(value) && secondValue > 0) {
+    const text = formatMeasurement(value, secondValue);
+    return { value: text.value, suffix: `± ${text.uncertainty} ${unit}`.trim() };
+  }
+  return { value: formatNumber(value, element.decimals), suffix: unit };
+}
+
+export function isCoordinateElement({ coordFormat, bindings }: ViewElement): boolean {
+  return coordFormat !== null && bindings.length === 2;
+}
+
+export function isStatusElement({ type, bindings, options }: ViewElement): boolean {
+  return type === 'info' && bindings.length > 0 && options.length > 0;
+}
+
+/** Returns the status of a bound `info` element. Without a value it shows option 0. */
+export function getStatus(element: ViewElement, run: Buffers): Status {
+  const values = getBoundValues(element.bindings, run);
+  const index = element.options[values[0]] === undefined ? 0 : values[0];
+  const detail = (element.optionDetails[index] ?? '').replace(/\{(\d)\}/g, (_, digit: string) =>
+    formatNumber(values[Number(digit)], element.decimals),
+  );
+  return { text: element.options[index], detail, tone: element.optionTones[index] ?? 'neutral' };
+}
+
+/** Returns the parameter value of each option of a dropdown. */
+export function getOptionValues({ options, optionValues }: ViewElement): number[] {
+  return options.map((_, index) => optionValues[index] ?? index);
+}
+
+function formatNote(frequencyHz: number): Readout {
+  const pitch = A4_MIDI_NUMBER + 12 * Math.log2(frequencyHz / A4_FREQUENCY_HZ);
+  if (!Number.isFinite(pitch) || pitch < 0) return { value: NO_VALUE, suffix: '' };
+  const midiNumber = Math.round(pitch);
+  const cents = Math.round((pitch - midiNumber) * 100);
+  return {
+    value: `${NOTE_NAMES[midiNumber % 12]}${Math.floor(midiNumber / 12) - 1}`,
+    suffix: `${cents < 0 ? '' : '+'}${formatNumber(cents, 0)} cents`,
+  };
+}

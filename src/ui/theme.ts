@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { LIGHT_PALETTE, type Palette } from './palette';
+
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const RADIUS = { sm: 8, md: 12, lg: 16, sheet: 24, full: 999 } as const;
+export const MIN_TOUCH_SIZE = 44;
+/** From this window width on, screens use two columns. */
+export const WIDE_LAYOUT_WIDTH = 700;
+/** Lists and forms are centered at this width on large screens. */
+export const MAX_CONTENT_WIDTH = 720;
+
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+
+export const PaletteContext = createContext<Palette>(LIGHT_PALETTE);
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
+}

@@ -1,0 +1,5 @@
+import type { StorageServices } from '@/services/storage';
+
+export async function createFakeStorageServices(): Promise<StorageServices> {
+  return {};
+}

@@ -1,0 +1,26 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+/** Metro compiles the bundle during the first request. */
+const FIRST_LOAD_TIMEOUT_MS = 110_000;
+
+/** Fails a test in which the app throws. */
+export const test = baseTest.extend<{ failOnPageError: void }>({
+  failOnPageError: [
+    async ({ page }, runTest) => {
+      const errors: string[] = [];
+      page.on('pageerror', (error) => errors.push(error.message));
+      await runTest();
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export async function openApp(page: Page, path = '/') {
+  await page.goto(path, { timeout: FIRST_LOAD_TIMEOUT_MS });
+  await page.locator('#root button').first().waitFor({ timeout: FIRST_LOAD_TIMEOUT_MS });
+}
+
+export async function press(page: Page, name: string | RegExp, role: any = 'button') {
+  await page.getByRole(role, { name, exact: true }).last().click();
+}

@@ -1,0 +1,4 @@
+import { createPhoneServices } from './src/phone/createPhoneServices';
+import { registerApp } from './src/registerApp';
+
+registerApp(createPhoneServices());

@@ -1,0 +1,48 @@
+import { type Experiment, experimentSchema, type ExperimentSource } from '@/core/experiment/schema';
+import { parseFormula } from '@/core/formula/parseFormula';
+
+export const CATEGORIES = ['Raw sensors', 'Mechanics', 'Acoustics', 'Light', 'Location'] as const;
+
+type ViewSource = ExperimentSource['views'][number];
+export type ElementSource = Omit<ViewSource['elements'][number], 'id'>;
+export type StepSource = Omit<NonNullable<ExperimentSource['steps']>[number], 'id'>;
+export type BufferSource = ExperimentSource['buffers'][number];
+
+/** An experiment file without the ids of its steps, views and elements. */
+export interface BuiltInSource extends Omit<ExperimentSource, 'steps' | 'views'> {
+  id: string;
+  category: (typeof CATEGORIES)[number];
+  steps?: StepSource[];
+  views: { title: string; elements: ElementSource[] }[];
+}
+
+/** Numbers the steps, views and elements, and fills in the defaults of the experiment file. */
+export function defineExperiment({ steps = [], views, ...source }: BuiltInSource): Experiment {
+  return experimentSchema.parse({
+    ...source,
+    builtIn: true,
+    steps: steps.map((step, index) => ({ id: `step${index + 1}`, ...step })),
+    views: views.map(({ title, elements }, viewIndex) => ({
+      id: `view${viewIndex + 1}`,
+      title,
+      elements: elements.map((element, index) => ({
+        id: `element${viewIndex + 1}-${index + 1}`,
+        ...element,
+      })),
+    })),
+  });
+}
+
+/** The first stream or array in `expression` sets the step's clock. */
+export function defineFormula(outputId: string, expression: string): StepSource {
+  const parsed = parseFormula(expression);
+  if (parsed.status === 'invalid') {
+    throw new Error(`expression must be valid (output id "${outputId}"): ${parsed.message}`);
+  }
+  return {
+    op: 'formula',
+    inputs: parsed.variableNames,
+    outputs: [outputId],
+    params: { expression },
+  };
+}

@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatDuration } from '@/core/display/formatNumber';
+import type { RunSession } from '@/core/session/RunSession';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { RADIUS, usePalette } from '@/ui/theme';
+import { useRunState } from './useRunSession';
+
+const APPEARANCES = {
+  idle: { label: 'Play', icon: Play, background: 'accent', tone: 'onAccent' },
+  paused: { label: 'Play', icon: Play, background: 'accent', tone: 'onAccent' },
+  countdown: { label: 'Pause', icon: Pause, background: 'danger', tone: 'onAccent' },
+  running: { label: 'Pause', icon: Pause, background: 'danger', tone: 'onAccent' },
+  finished: { label: 'Finished', icon: Check, background: 'fill', tone: 'text' },
+} as const;
+
+export function PlayButton({ session }: { session: RunSession }): ReactElement {
+  const palette = usePalette();
+  const { status } = useRunState(session);
+  const durationText = useSyncExternalStore(session.subscribe, () =>
+    formatDuration(session.run.durationSeconds),
+  );
+  const { label, icon: Icon, background, tone } = APPEARANCES[status];
+  const isFinished = status === 'finished';
+  return (
+    <Button
+      label={label}
+      onPress={() => (label === 'Pause' ? session.pause() : void session.play())}
+      disabled={isFinished}
+      style={[styles.button, { backgroundColor: palette[background] }]}
+    >
+      <Icon size={18} color={palette[tone]} fill={isFinished ? 'none' : palette[tone]} />
+      <Text variant="row" tone={tone} isNumeric numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {status === 'idle' ? label : durationText}
+      </Text>
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    flexBasis: 112,
+    flexShrink: 1,
+    minWidth: 84,
+    minHeight: 46,
+    borderRadius: RADIUS.full,
+    opacity: 1,
+  },
+});

@@ -1,0 +1,117 @@
+import Slider from '@react-native-community/slider';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatNumber, parseTypedNumber } from '@/core/display/formatNumber';
+import { getBoundValues, getElementLabel, getElementUnit } from '@/core/display/readouts';
+import { createSliderScale } from '@/core/display/sliderScale';
+import { Card } from '@/ui/Card';
+import { ErrorText } from '@/ui/ErrorText';
+import { Input } from '@/ui/Input';
+import { Text } from '@/ui/Text';
+import { FONTS, MIN_TOUCH_SIZE, SPACING, usePalette } from '@/ui/theme';
+import { Caption } from './Caption';
+import type { ElementProps } from './ElementProps';
+import { useElementVersion } from './useElementVersion';
+import { useThrottledCallback } from './useThrottledCallback';
+
+const DIGIT_WIDTH = 10.5;
+
+export function SliderElement(props: ElementProps): ReactElement {
+  const { element, source } = props;
+  const { min, max, bindings } = element;
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  useElementVersion(props);
+  /** The field's text while it is being edited or is invalid. */
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [isEditing, setIsEditing] = useState(false);
+  /** The thumb's position at the start of a drag. A `value` that follows a drag makes it jitter. */
+  const [dragStartPosition, setDragStartPosition] = useState<number | null>(null);
+
+  const scale = useMemo(() => createSliderScale(element), [element]);
+  const [value] = getBoundValues(bindings, source.run);
+  const label = getElementLabel(element, source.run);
+  const unit = getElementUnit(element, source.run);
+  const valueText = formatNumber(value, scale.decimals);
+  const isInRange = (candidate: number): boolean => candidate >= min && candidate <= max;
+  const isInvalid = typedText !== null && !isInRange(parseTypedNumber(typedText));
+  const setValue = (newValue: number): void => source.controls?.setParameter(bindings[0], newValue);
+  const setValueThrottled = useThrottledCallback(setValue);
+
+  function changeText(text: string): void {
+    setTypedText(text);
+    // The iOS number pad has no Return key, so a valid number applies at once.
+    if (isInRange(parseTypedNumber(text))) setValue(parseTypedNumber(text));
+  }
+
+  function endEditing(): void {
+    setIsEditing(false);
+    if (!isInvalid || typedText === '') setTypedText(null);
+  }
+
+  function moveThumb(position: number): void {
+    setTypedText(null);
+    setValueThrottled(scale.toValue(position));
+  }
+
+  const digitCount = Math.max(formatNumber(max, scale.decimals).length, valueText.length);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+        <Input
+          label={unit ? `${label} in ${unit}` : label}
+          value={typedText ?? valueText}
+          onChangeText={changeText}
+          onFocus={() => setIsEditing(true)}
+          onBlur={endEditing}
+          keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+          returnKeyType="done"
+          selectTextOnFocus
+          readOnly={!source.controls}
+          isInvalid={isInvalid}
+          style={[styles.input, { width: 30 + digitCount * DIGIT_WIDTH * Math.min(fontScale, 2) }]}
+        />
+        {unit !== '' && <Text variant="row">{unit}</Text>}
+      </View>
+      <Slider
+        accessibilityLabel={label}
+        aria-valuetext={`${valueText} ${unit}`}
+        aria-valuenow={value}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        value={dragStartPosition ?? scale.toPosition(value)}
+        onSlidingStart={() => setDragStartPosition(scale.toPosition(value))}
+        onValueChange={moveThumb}
+        onSlidingComplete={(position) => {
+          setValueThrottled(scale.toValue(position));
+          setValue(scale.toValue(position));
+          setDragStartPosition(null);
+        }}
+        disabled={!source.controls}
+        minimumTrackTintColor={palette.accent}
+        maximumTrackTintColor={palette.fill}
+        thumbTintColor={palette.isDark ? palette.text : palette.accent}
+        thumbSize={24}
+        style={styles.slider}
+      />
+      {isInvalid && !isEditing ? (
+        <ErrorText>
+          {`Enter a number from ${formatNumber(min, scale.decimals)} to ${formatNumber(max, scale.decimals)}. Still using ${valueText}.`}
+        </ErrorText>
+      ) : (
+        <Caption>{element.caption}</Caption>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+  input: { fontFamily: FONTS.semibold, fontVariant: ['tabular-nums'], textAlign: 'center' },
+  slider: { height: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,6 @@
+import type { Clock } from '@/core/common/Clock';
+import type { DeviceAdapters } from '../DeviceAdapters';
+
+export function createSensorAdapters(clock: Clock): DeviceAdapters {
+  return { inputs: {}, permissions: {} };
+}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Line, Svg } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 import type { GraphSeries } from '@/core/display/graph/GraphModel';
 import { getSeriesColor } from '@/ui/palette';
 import { Text } from '@/ui/Text';
 import { SPACING, usePalette } from '@/ui/theme';
-import { getDashPattern } from './seriesStyles';
+import { createMarkerPath } from './seriesMarkers';
 
 interface LegendProps {
   series: readonly GraphSeries[];
@@ -20,17 +20,9 @@ export function Legend({ series, title }: LegendProps): ReactElement | null {
     <View style={styles.legend}>
       {series.map(({ name, colorIndex }, index) => (
         <View key={index} style={styles.entry}>
-          <Svg width={22} height={4}>
-            <Line
-              x1={1}
-              x2={21}
-              y1={2}
-              y2={2}
-              stroke={getSeriesColor(palette, colorIndex)}
-              strokeWidth={2}
-              strokeLinecap="round"
-              strokeDasharray={getDashPattern(index) ?? undefined}
-            />
+          <Svg width={20} height={10} color={getSeriesColor(palette, colorIndex)}>
+            <Path d="M1 5H19" stroke="currentColor" strokeWidth={1.6} strokeLinecap="round" />
+            <Path d={createMarkerPath(index, 10, 5)} fill="currentColor" />
           </Svg>
           <Text variant="tiny" tone="secondaryText">
             {name.startsWith(`${title} `) ? name.slice(title.length + 1) : name}

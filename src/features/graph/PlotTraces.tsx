@@ -9,7 +9,7 @@ import {
 } from '@/core/display/graph/tracePath';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { getSeriesColor, getTint, type Palette } from '@/ui/palette';
-import { getDashPattern } from './seriesStyles';
+import { createMarkerPath, getMarkerFractions } from './seriesMarkers';
 
 const LINE_WIDTH = 1.6;
 const LARGE_DOT_DIAMETER = 7;
@@ -30,33 +30,49 @@ export function PlotTraces({ data, frame, graphStyle, palette }: PlotTracesProps
   return (
     <>
       <Levels levels={data.levels} frame={frame} color={palette.warning} />
-      <Group
-        transform={[{ scale: 1 / PATH_UNITS_PER_POINT }]}
-        style="stroke"
-        strokeCap="round"
-        strokeJoin="round"
-      >
-        {data.series.map((series, index) => {
-          const { line, dots } = createTracePaths(series, graphStyle, frame);
-          const isSparse = series.x.length <= MAX_LARGE_DOT_COUNT;
-          const dotDiameter = isSparse ? LARGE_DOT_DIAMETER : SMALL_DOT_DIAMETER;
-          const dashPattern = getDashPattern(index);
-          return (
-            <Group key={index} color={getSeriesColor(palette, series.colorIndex)}>
-              {line !== '' && (
-                <Path path={line} strokeWidth={LINE_WIDTH * PATH_UNITS_PER_POINT}>
-                  {dashPattern && (
-                    <DashPathEffect intervals={dashPattern.map((n) => n * PATH_UNITS_PER_POINT)} />
-                  )}
-                </Path>
-              )}
-              {dots !== '' && <Path path={dots} strokeWidth={dotDiameter * PATH_UNITS_PER_POINT} />}
-            </Group>
-          );
-        })}
-      </Group>
+      {data.series.map((series, index) => {
+        const markerFractions = data.series.length > 1 ? getMarkerFractions(index) : [];
+        const { line, dots, markers } = createTracePaths(
+          series,
+          graphStyle,
+          frame,
+          markerFractions,
+        );
+        const isSparse = series.x.length <= MAX_LARGE_DOT_COUNT;
+        const dotDiameter = isSparse ? LARGE_DOT_DIAMETER : SMALL_DOT_DIAMETER;
+        return (
+          <Group key={index} color={getSeriesColor(palette, series.colorIndex)}>
+            <StrokedPath path={line} width={LINE_WIDTH} />
+            <StrokedPath path={dots} width={dotDiameter} />
+            {markers.length > 0 && (
+              <Path path={markers.map(([x, y]) => createMarkerPath(index, x, y)).join('')} />
+            )}
+          </Group>
+        );
+      })}
       {data.line && <FittedLine line={data.line} frame={frame} color={palette.series[1]} />}
     </>
+  );
+}
+
+interface StrokedPathProps {
+  /** From `createTracePaths`. */
+  path: string;
+  /** In points. */
+  width: number;
+}
+
+export function StrokedPath({ path, width }: StrokedPathProps): ReactElement | null {
+  if (path === '') return null;
+  return (
+    <Path
+      path={path}
+      transform={[{ scale: 1 / PATH_UNITS_PER_POINT }]}
+      style="stroke"
+      strokeCap="round"
+      strokeJoin="round"
+      strokeWidth={width * PATH_UNITS_PER_POINT}
+    />
   );
 }
 

@@ -15,7 +15,7 @@ import type { ElementProps } from './ElementProps';
 import { InfoElement } from './InfoElement';
 import { ResultCard } from './ResultCard';
 import { SliderElement } from './SliderElement';
-import { TableElement } from './TableElement';
+import { TableElement } from '../table/TableElement';
 import { ValueTiles } from './ValueTiles';
 
 const ELEMENT_COMPONENTS: Record<ElementType, ComponentType<ElementProps>> = {

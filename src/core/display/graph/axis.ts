@@ -22,7 +22,7 @@ export function getExtent(lists: readonly number[][], isPositiveOnly = false): R
   let min = Infinity;
   let max = -Infinity;
   for (const values of lists) {
-    for (let i = 0; i < values.length; i++) {
+    for (let i = 0, count = values.length; i < count; i++) {
       const value = values[i];
       if (value < min && value > lowerLimit) min = value;
       if (value > max && value > lowerLimit) max = value;

@@ -1,3 +1,4 @@
+import type { Series } from '../../buffers/Series';
 import { findFirstAbove } from '../../common/binarySearch';
 import { getExtremaSummary } from './ExtremaSummary';
 import type { Trace } from './traces';
@@ -35,15 +36,22 @@ export function decimateTrace(trace: Trace, options: DecimationOptions): Points 
     sectionStart = sectionEnd;
   }
 
-  const points: Points = { x: [], y: [] };
-  for (let i = 0; i < indices.length; i++) {
-    points.x.push(trace.getX(indices[i]));
-    points.y.push(trace.y.get(indices[i]));
-  }
-  return points;
+  return {
+    x: trace.x ? gatherValues(trace.x, indices) : indices.map(trace.getX),
+    y: gatherValues(trace.y, indices),
+  };
 }
 
-function findIndexRange(trace: Trace, xRange: Range | null | undefined): Range {
+function gatherValues({ storage, storageOffset }: Series, indices: readonly number[]): number[] {
+  const values = indices.slice();
+  for (let i = 0, count = values.length; i < count; i++) {
+    values[i] = storage[values[i] - storageOffset];
+  }
+  return values;
+}
+
+/** Returns the index range that covers `xRange`, with one more sample on each side. */
+export function findIndexRange(trace: Trace, xRange: Range | null | undefined): Range {
   const { startIndex, endIndex, x, isSorted } = trace;
   if (!xRange || !x || !isSorted) return [startIndex, Math.max(startIndex, endIndex)];
   const xValues = x.getRange(startIndex, endIndex);

@@ -20,12 +20,16 @@ export interface TracePaths {
   line: string;
   /** SVG path data with one zero-length stroke for each sample that no line reaches. */
   dots: string;
+  /** Positions on the line, in points, for the markers that tell series apart without color. */
+  markers: [x: number, y: number][];
 }
 
 export function createTracePaths(
   points: Points,
   style: ViewElement['graphStyle'],
   { xAxis, yAxis, width, height }: PlotFrame,
+  /** Where to put markers, as fractions of the width. */
+  markerFractions: readonly number[] = [],
 ): TracePaths {
   const xs = projectValues(points.x, xAxis, [0, width]);
   const ys = projectValues(points.y, yAxis, [height, 0]);
@@ -46,7 +50,11 @@ export function createTracePaths(
       isConnected = true;
     }
   }
-  return { line, dots };
+  const markers = markerFractions
+    .map((fraction) => xs.findIndex((x) => x >= fraction * width * PATH_UNITS_PER_POINT))
+    .filter((index) => Number.isFinite(ys[index]))
+    .map((i): [number, number] => [xs[i] / PATH_UNITS_PER_POINT, ys[i] / PATH_UNITS_PER_POINT]);
+  return { line, dots, markers };
 }
 
 /** Widens one axis so that a unit has the same length on both. */

@@ -1,0 +1,37 @@
+import FFT from 'fft.js';
+import { forEachSlice } from './slices';
+import type { Points, Sliced } from './types';
+
+/** Resolves up to 16,384 cycles, and takes less than one tick on the phone's interpreter. */
+const MAX_TRANSFORM_SIZE = 65_536;
+/** The points fill this fraction of the transform; the rest is zero padding. */
+const FILLED_FRACTION = 0.5;
+
+/** Estimates the cycles within the x range from the spectrum's peak. x may be unevenly spaced. */
+export function* countCycles({ x, y, minX, maxX, meanY }: Points): Sliced<number> {
+  const size = Math.min(MAX_TRANSFORM_SIZE, 2 ** Math.ceil(Math.log2(4 * x.length)));
+  const cells = new Float64Array(size);
+  const cellsPerX = (size * FILLED_FRACTION) / (maxX - minX);
+  yield* forEachSlice(x.length, (startIndex, endIndex) => {
+    for (let i = startIndex; i < endIndex; i++) {
+      cells[Math.round((x[i] - minX) * cellsPerX)] += y[i] - meanY;
+    }
+  });
+
+  const transform = new FFT(size);
+  yield;
+  const spectrum = new Float64Array(2 * size);
+  transform.realTransform(spectrum, cells);
+  yield;
+
+  const nyquistBin = Math.min(size, (x.length - 1) / FILLED_FRACTION) / 2;
+  let peakBin = 1;
+  let peakPower = 0;
+  for (let bin = 1; bin < nyquistBin; bin++) {
+    const power = spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2;
+    if (power <= peakPower) continue;
+    peakBin = bin;
+    peakPower = power;
+  }
+  return peakBin * FILLED_FRACTION;
+}

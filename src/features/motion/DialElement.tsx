@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-import type { ElementProps } from '../views/ElementProps';
-
-/** A gauge, compass or spirit level. */
-export function DialElement(_: ElementProps): ReactElement | null {
-  return null;
-}
+export { DrawingCard as DialElement } from './DrawingCard';

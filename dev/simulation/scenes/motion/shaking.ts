@@ -12,7 +12,7 @@ function getShake(seconds: number, phase: number): number {
 export const shaking: Scene = {
   id: 'shaking',
   title: 'Shaken by hand',
-  experimentIds: ['acceleration', 'gyroscope'],
+  experimentIds: ['acceleration', 'linear-acceleration', 'gyroscope'],
   isDefault: true,
   signals: {
     accelerometer: sampleSensor(
@@ -22,6 +22,10 @@ export const shaking: Scene = {
         z: 9.8 + 5 * getShake(t, 2),
       }),
       { noise: 0.03, bias: 0.02 },
+    ),
+    linearAcceleration: sampleSensor(
+      (t) => ({ x: 3.5 * getShake(t, 0), y: 6 * getShake(t, 1), z: 5 * getShake(t, 2) }),
+      { noise: 0.02, maxRateHz: 100 },
     ),
     gyroscope: sampleSensor(
       (t) => ({ x: 2 * getShake(t, 0.5), y: 0.8 * getShake(t, 2), z: 1.3 * getShake(t, 4) }),

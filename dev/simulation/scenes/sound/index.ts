@@ -1,3 +1,4 @@
 import type { Scene } from '../../Scene';
+import { referenceTone } from './tones';
 
-export const SOUND_SCENES: Scene[] = [];
+export const SOUND_SCENES: Scene[] = [referenceTone];

@@ -13,6 +13,8 @@ export interface BufferInfo {
   /** Upper estimate of the values or arrays written per second. */
   rateHz: number;
   maxLength: number;
+  /** Whether the values are on the clock of an input that reports only changes. */
+  isSparse?: boolean;
 }
 
 export interface PlannedStep {

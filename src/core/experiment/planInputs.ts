@@ -29,7 +29,7 @@ function planInput(builder: PlanBuilder, index: number): void {
     builder.addIssue(['inputs', index, 'cameraMeasure'], message);
   }
 
-  const { channels, defaultRateHz } = INPUT_KIND_DESCRIPTORS[input.kind];
+  const { channels, defaultRateHz, isSparse } = INPUT_KIND_DESCRIPTORS[input.kind];
   const channelKeys = [TIME_CHANNEL, ...channels.map((channel) => channel.key)];
   // The microphone always records at the hardware's rate.
   const rateHz = input.kind === 'microphone' ? defaultRateHz : input.rateHz || defaultRateHz;
@@ -43,7 +43,7 @@ function planInput(builder: PlanBuilder, index: number): void {
     }
     const isRow = input.kind === 'camera' && input.cameraMeasure === 'rowLuminance';
     const kind = isRow && key === 'value' ? 'array' : 'stream';
-    const info = { kind, clockId: getInputClockId(input.id), rateHz } as const;
+    const info = { kind, clockId: getInputClockId(input.id), rateHz, isSparse } as const;
     builder.addWriter(bufferId, info, path, subject);
   }
 }

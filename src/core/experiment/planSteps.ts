@@ -139,8 +139,10 @@ function describeOutput(
     }
     case 'table':
       return { kind: 'table', clockId: getStepClockId(definition.id, 0), rateHz: 0 };
-    case 'sample':
-      return { kind: 'stream', clockId: clockOperand.clockId, rateHz: clockOperand.rateHz };
+    case 'sample': {
+      const { clockId, rateHz, isSparse } = clockOperand;
+      return { kind: 'stream', clockId, rateHz, isSparse };
+    }
     case 'event': {
       const { kind, clockGroup = 0 } = plan.outputs[outputIndex];
       const rateHz = plan.rateHz ?? clockOperand?.rateHz ?? 0;

@@ -13,6 +13,7 @@ import {
 
 export const SCHEMA_VERSION = 1;
 export const MAX_BUFFER_LENGTH = 1_000_000;
+export const MAX_TITLE_LENGTH = 80;
 
 const inputSchema = z.object({
   id: idSchema,
@@ -61,7 +62,7 @@ const guideSchema = z.object({
 export const experimentSchema = z.object({
   schemaVersion: withDefault(z.int().min(1), SCHEMA_VERSION),
   id: withDefault(z.string().max(200), ''),
-  title: z.string().trim().min(1).max(80),
+  title: z.string().trim().min(1).max(MAX_TITLE_LENGTH),
   category: shortTextSchema,
   description: longTextSchema,
   /** Name of a bundled icon; unknown names show the default icon. */

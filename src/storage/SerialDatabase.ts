@@ -1,9 +1,10 @@
 import type { Database, SqlExecutor, SqlRow, SqlValue } from '@/services/storage';
+import { TaskQueue } from './TaskQueue';
 
 /** Shares one SQLite connection, so that no statement runs inside another caller's transaction. */
 export class SerialDatabase implements Database {
   private connection: SqlExecutor | null = null;
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   /** `openConnection` is called on first use, and again on the next use if it rejects. */
   constructor(private readonly openConnection: () => Promise<SqlExecutor>) {}
@@ -32,11 +33,9 @@ export class SerialDatabase implements Database {
   private enqueueTask<Result>(
     runTask: (connection: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {
-    const task = this.lastTask.then(async () => {
+    return this.queue.enqueue(async () => {
       this.connection ??= await this.openConnection();
       return runTask(this.connection);
     });
-    this.lastTask = task.catch(() => {});
-    return task;
   }
 }

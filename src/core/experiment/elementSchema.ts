@@ -60,6 +60,8 @@ export const elementSchema = z.object({
   /** graph and spectrogram: range of the x or frequency axis; automatic if `xMin` >= `xMax`. */
   xMin: withDefault(z.number(), 0),
   xMax: withDefault(z.number(), 0),
+  /** graph and spectrogram: a parameter that overrides `xMax`. */
+  xMaxBinding: orNull(idSchema),
   /** graph: unit of the x axis of a single bound array. */
   xUnit: shortTextSchema,
   /** graph: a parameter that makes the x axis logarithmic while it is not 0. */
@@ -88,6 +90,8 @@ export function isControlType(type: string): boolean {
 
 /** Returns the id of every buffer that `element` reads or writes. */
 export function getBoundBufferIds(element: Omit<ViewElement, 'type'>): string[] {
-  const { bindings, levelBindings, lineBindings, logXBinding } = element;
-  return [...bindings, ...levelBindings, ...lineBindings, ...(logXBinding ? [logXBinding] : [])];
+  const { bindings, levelBindings, lineBindings, logXBinding, xMaxBinding } = element;
+  return [...bindings, ...levelBindings, ...lineBindings, logXBinding, xMaxBinding].filter(
+    (bufferId) => bufferId !== null,
+  );
 }

@@ -56,7 +56,7 @@ export class GraphModel {
     const isLogX = viewport.isLogX ?? Boolean(logXValue);
     const isLogY = viewport.isLogY ?? element.logScale;
 
-    const xRange = viewport.xDomain ?? this.getFixedXRange(traces);
+    const xRange = viewport.xDomain ?? this.getFixedXRange(traces, run);
     const series = traces.map((trace, index) => ({
       name: trace.name,
       colorIndex: (element.colorIndex ?? 0) + index,
@@ -96,8 +96,9 @@ export class GraphModel {
     };
   }
 
-  private getFixedXRange(traces: readonly Trace[]): Range | null {
-    const { xMin, xMax, windowSeconds } = this.element;
+  private getFixedXRange(traces: readonly Trace[], run: Pick<RunData, 'buffers'>): Range | null {
+    const { xMin, xMaxBinding, windowSeconds } = this.element;
+    const [xMax = this.element.xMax] = getBoundValues(xMaxBinding ? [xMaxBinding] : [], run);
     if (windowSeconds === 0 || !traces[0].isTimeAxis) return toRange(xMin, xMax);
     const lastTimes = traces
       .filter((trace) => trace.endIndex > trace.startIndex)

@@ -1,1 +1,5 @@
-export type NetworkServices = object;
+import type { NetworkService } from '@/core/remote/ports';
+
+export interface NetworkServices {
+  network: NetworkService;
+}

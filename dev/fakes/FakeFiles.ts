@@ -15,6 +15,8 @@ export class FakeFiles implements FileService {
   pickedUri: string | null = null;
   /** Makes each write fail while it is set. */
   writeError: Error | null = null;
+  /** Each write waits for this promise, as on slow storage. */
+  writeGate: Promise<void> = Promise.resolve();
   private readonly readableFiles = new Map<string, FakeFile>();
 
   /** Makes a file readable, as if another app held it. Returns its URI. */
@@ -29,6 +31,7 @@ export class FakeFiles implements FileService {
     this.openFileCount += 1;
     return {
       write: async (bytes) => {
+        await this.writeGate;
         if (this.writeError) throw this.writeError;
         chunks.push(bytes.slice());
       },

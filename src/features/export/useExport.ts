@@ -1,0 +1,81 @@
+import { useEffect, useRef, useState } from 'react';
+import { yieldToEventLoop } from '@/core/common/Clock';
+import { EXPORT_MIME_TYPES, type ExportOptions, exportRun } from '@/core/export/exportRun';
+import { createSafeFileName } from '@/core/export/names';
+import { WorkbookSizeError } from '@/core/export/workbook';
+import { EngineController } from '@/core/session/EngineController';
+import type { RunSource } from '@/core/session/RunSource';
+import type { TemporaryFile } from '@/services/files';
+import { useServices } from '@/services/ServicesContext';
+
+export type ExportFailure = 'write' | 'share' | 'workbookSize';
+
+export type ExportState =
+  | { status: 'idle' | 'sharing' }
+  | { status: 'writing'; percent: number }
+  | { status: 'failed'; failure: ExportFailure };
+
+interface ExportTask {
+  state: ExportState;
+  start(options: ExportOptions): Promise<void>;
+  cancel(): void;
+}
+
+/** Writes an export in slices and opens the share sheet. Unmounting cancels it. */
+export function useExport(source: RunSource, runName: string, onShared: () => void): ExportTask {
+  const { clock, files } = useServices();
+  const [state, setState] = useState<ExportState>({ status: 'idle' });
+  const abortController = useRef<AbortController | null>(null);
+
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  async function writeFile(options: ExportOptions, signal: AbortSignal): Promise<TemporaryFile> {
+    if (source instanceof EngineController) await source.waitForAnalysis();
+    let percent = 0;
+    const chunks = exportRun(source.run, {
+      ...options,
+      onProgress(fraction) {
+        if (Math.floor(fraction * 100) === percent || signal.aborted) return;
+        percent = Math.floor(fraction * 100);
+        setState({ status: 'writing', percent });
+      },
+    });
+    const file = await files.createTemporaryFile(createSafeFileName(runName, options.format));
+    try {
+      for (const bytes of chunks) {
+        await Promise.all([file.write(bytes), yieldToEventLoop(clock)]);
+        if (signal.aborted) throw new Error('export was cancelled');
+      }
+    } catch (error) {
+      await file.discard();
+      throw error;
+    }
+    return file;
+  }
+
+  async function start(options: ExportOptions): Promise<void> {
+    abortController.current?.abort();
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    let failure: ExportFailure = 'write';
+    try {
+      setState({ status: 'writing', percent: 0 });
+      const file = await writeFile(options, signal);
+      failure = 'share';
+      setState({ status: 'sharing' });
+      // The sheet stays open meanwhile: iOS dismisses the share sheet with its presenter.
+      await file.share(EXPORT_MIME_TYPES[options.format]);
+      if (!signal.aborted) onShared();
+    } catch (error) {
+      if (error instanceof WorkbookSizeError) failure = 'workbookSize';
+      if (!signal.aborted) setState({ status: 'failed', failure });
+    }
+  }
+
+  function cancel(): void {
+    abortController.current?.abort();
+    setState({ status: 'idle' });
+  }
+
+  return { state, start, cancel };
+}

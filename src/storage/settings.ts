@@ -5,13 +5,17 @@ import type { SqlExecutor } from '@/services/storage';
 export const MIN_REMOTE_PORT = 1024;
 export const MAX_REMOTE_PORT = 65_535;
 
-export const remotePortSchema = z.int().min(MIN_REMOTE_PORT).max(MAX_REMOTE_PORT);
+/** Parses typed or stored text. */
+export const remotePortSchema = z
+  .string()
+  .transform(Number)
+  .pipe(z.int().min(MIN_REMOTE_PORT).max(MAX_REMOTE_PORT));
 
 /** A missing or damaged row gives the default. */
 const settingsSchema = z.object({
   /** `system` follows the phone's region. */
   decimalSeparator: z.enum(['system', '.', ',']).catch('system'),
-  remotePort: z.string().transform(Number).pipe(remotePortSchema).catch(8080),
+  remotePort: remotePortSchema.catch(8080),
   keepScreenOn: z.stringbool().catch(true),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   haptics: z.stringbool().catch(true),

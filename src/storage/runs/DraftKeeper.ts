@@ -27,7 +27,7 @@ export class DraftKeeper {
   private isFlushQueued = false;
   private cancelTimer: CancelTimer | null = null;
 
-  /** Calls `listener` when `failure`, `hasContent` or `hasUnsavedContent` may have changed. */
+  /** Calls `listener` when `failure` or `contentState` may have changed. */
   readonly subscribe = this.changes.subscribe;
 
   constructor(
@@ -39,12 +39,10 @@ export class DraftKeeper {
     this.flushedVersion = this.getRunVersion();
   }
 
-  get hasContent(): boolean {
-    return hasNewContent(getRunRevision(this.session), EMPTY_REVISION);
-  }
-
-  get hasUnsavedContent(): boolean {
-    return hasNewContent(getRunRevision(this.session), this.savedRevision);
+  get contentState(): 'empty' | 'unsaved' | 'saved' {
+    const revision = getRunRevision(this.session);
+    if (!hasNewContent(revision, EMPTY_REVISION)) return 'empty';
+    return hasNewContent(revision, this.savedRevision) ? 'unsaved' : 'saved';
   }
 
   /** Follows the session. The returned function flushes, and then offers the draft for recovery. */
@@ -130,7 +128,7 @@ export class DraftKeeper {
   private async updateDraft(): Promise<void> {
     const { session, writer } = this;
     const version = this.getRunVersion();
-    if (!this.hasUnsavedContent) {
+    if (this.contentState !== 'unsaved') {
       if (writer.runId !== null) await this.store.deleteRun(writer.runId);
       writer.detach();
     } else if (version !== this.flushedVersion || writer.runId === null) {

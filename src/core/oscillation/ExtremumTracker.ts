@@ -1,0 +1,96 @@
+import { combineVectors, normalizeVector, type Samples, type Vector } from './axes';
+import { type ExpectedExtremum, type Extremum, measureExtremum } from './measureExtremum';
+
+/** Gains of the alpha-beta filters that predict the next time and log amplitude. */
+const VALUE_GAIN = 0.6;
+const SLOPE_GAIN = 0.15;
+/** How quickly the axis follows a phone that turns while it oscillates. */
+const AXIS_GAIN = 0.5;
+const SCATTER_GAIN = 0.2;
+/** A prediction error combines phase in radians and log amplitude. These limit its tolerance. */
+const MIN_TOLERANCE = 0.08;
+const MAX_TOLERANCE = 0.7;
+const TOLERANCE_PER_SCATTER = 4;
+const MIN_VARIANCE_SHARE = 0.05;
+/** A rejected extremum adds 1 to the penalty, and an accepted one subtracts 0.5. */
+const MAX_PENALTY = 4;
+/** Bounds the work per call for audio frequencies. */
+const MAX_STEP_COUNT = 200;
+
+/** Follows an oscillation in half periods for as long as its phase and amplitude stay predictable. */
+export class ExtremumTracker {
+  periodSeconds: number;
+  /** Whether the latest extremum was rejected. */
+  isDisturbed = false;
+  private index: number;
+  private time: number;
+  private axis: Vector;
+  private logAmplitude: number;
+  private logAmplitudeStep = 0;
+  private meanSquareError = (MAX_TOLERANCE / TOLERANCE_PER_SCATTER) ** 2;
+  private penalty = 0;
+
+  /** `direction` is 1 to go forward in time from `start`, and −1 to go backward. */
+  constructor(
+    start: Extremum,
+    periodSeconds: number,
+    private readonly direction: 1 | -1,
+  ) {
+    this.periodSeconds = periodSeconds;
+    this.index = start.index;
+    this.time = start.time;
+    this.axis = start.direction;
+    this.logAmplitude = Math.log(start.amplitude);
+  }
+
+  get isLost(): boolean {
+    return this.penalty > MAX_PENALTY;
+  }
+
+  /**
+   * Returns the further extrema that `samples` hold. The period around an extremum may extend
+   * `overhangSeconds` beyond the samples.
+   */
+  advance(samples: Samples, overhangSeconds = 0): Extremum[] {
+    const { direction } = this;
+    const edgeTime = samples.times[direction > 0 ? samples.times.length - 1 : 0];
+    const extrema: Extremum[] = [];
+    for (let count = 0; count < MAX_STEP_COUNT && !this.isLost; count++) {
+      if (direction * (edgeTime - this.time) + overhangSeconds < this.periodSeconds) break;
+      const extremum = measureExtremum(samples, this.predict());
+      const isAccepted = extremum !== null && this.correct(extremum);
+      if (isAccepted) extrema.push(extremum);
+      this.isDisturbed = !isAccepted;
+      this.penalty = isAccepted ? Math.max(0, this.penalty - 0.5) : this.penalty + 1;
+    }
+    return extrema;
+  }
+
+  private predict(): ExpectedExtremum {
+    this.index += this.direction;
+    this.time += (this.direction * this.periodSeconds) / 2;
+    this.logAmplitude += this.logAmplitudeStep;
+    const { index, time, periodSeconds, axis } = this;
+    return { index, time, periodSeconds, axis };
+  }
+
+  /** Updates the state if `extremum` matches the prediction, and returns whether it does. */
+  private correct(extremum: Extremum): boolean {
+    const timeError = extremum.time - this.time;
+    const amplitudeError = Math.log(extremum.amplitude) - this.logAmplitude;
+    const error = Math.hypot((2 * Math.PI * timeError) / this.periodSeconds, amplitudeError);
+    const scatterTolerance = TOLERANCE_PER_SCATTER * Math.sqrt(this.meanSquareError);
+    const tolerance = Math.min(MAX_TOLERANCE, Math.max(MIN_TOLERANCE, scatterTolerance));
+    if (!(error <= tolerance && extremum.varianceShare >= MIN_VARIANCE_SHARE)) return false;
+
+    this.time += VALUE_GAIN * timeError;
+    this.periodSeconds += 2 * this.direction * SLOPE_GAIN * timeError;
+    this.logAmplitude += VALUE_GAIN * amplitudeError;
+    this.logAmplitudeStep += SLOPE_GAIN * amplitudeError;
+    this.meanSquareError += SCATTER_GAIN * (error * error - this.meanSquareError);
+    this.axis = normalizeVector(
+      combineVectors(this.axis, 1 - AXIS_GAIN, extremum.direction, AXIS_GAIN),
+    );
+    return true;
+  }
+}

@@ -4,22 +4,21 @@ import type { RateLimiter, Reading } from './Reading';
 export class Averager implements RateLimiter {
   private group: Reading[] = [];
   /** The first reading at or after this timestamp completes the group. */
-  private dueTimestamp = -Infinity;
+  private dueTimestamp: number | null = null;
 
   constructor(private readonly intervalSeconds: number) {}
 
   process(readings: readonly Reading[]): Reading[] {
     const means: Reading[] = [];
     for (const reading of readings) {
+      // Half an interval of slack lets hardware at the same rate pass despite its jitter.
+      this.dueTimestamp ??= reading.timestamp - this.intervalSeconds / 2;
       this.group.push(reading);
       if (reading.timestamp < this.dueTimestamp) continue;
       means.push(getMean(this.group));
       this.group = [];
-      // Half an interval of slack lets hardware at the same rate pass despite its jitter.
-      this.dueTimestamp = Math.max(
-        this.dueTimestamp + this.intervalSeconds,
-        reading.timestamp + this.intervalSeconds / 2,
-      );
+      // After a gap, the grid resumes from the reading instead of catching up.
+      this.dueTimestamp = Math.max(this.dueTimestamp + this.intervalSeconds, reading.timestamp);
     }
     return means;
   }

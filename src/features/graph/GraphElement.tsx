@@ -1,13 +1,16 @@
-import { type ReactElement, useMemo } from 'react';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatSignificant } from '@/core/display/formatNumber';
-import { type GraphData, GraphModel } from '@/core/display/graph/GraphModel';
+import { GraphModel } from '@/core/display/graph/GraphModel';
 import { getElementLabel } from '@/core/display/readouts';
+import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { useWidth } from '@/ui/useWidth';
+import { GraphInspector } from '../inspector/GraphInspector';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
 import { useElementVersion } from '../views/useElementVersion';
+import { describeGraph } from './describeGraph';
 import { EmptyPlotHint } from './EmptyPlotHint';
 import { Legend } from './Legend';
 import { Plot } from './Plot';
@@ -20,14 +23,23 @@ export function GraphElement(props: ElementProps): ReactElement {
   useElementVersion(props);
   const { fontScale } = useWindowDimensions();
   const [width, onLayout] = useWidth();
+  const [isInspecting, setIsInspecting] = useState(false);
   const model = useMemo(() => new GraphModel(element), [element]);
 
   const data = model.getData(source.run, Math.max(width, 1));
   const title = getElementLabel(element, source.run);
   const minHeight = data.series.length > 1 || element.equalAxes ? 230 : 170;
   const height = Math.round(Math.min(MAX_HEIGHT, Math.max(minHeight, width * 0.5)));
+  const inspectButton = (
+    <IconButton
+      label={`Inspect ${title}`}
+      icon={Maximize2}
+      variant="quiet"
+      onPress={() => setIsInspecting(true)}
+    />
+  );
   return (
-    <FigureCard title={title} unit={data.yUnit} caption={element.caption}>
+    <FigureCard title={title} unit={data.yUnit} caption={element.caption} action={inspectButton}>
       <Legend series={data.series} title={title} />
       <View
         accessible
@@ -36,7 +48,7 @@ export function GraphElement(props: ElementProps): ReactElement {
         onLayout={onLayout}
         style={{ height }}
       >
-        {width > 0 && (
+        {width > 0 && !isInspecting && (
           <Plot
             data={data}
             layout={layoutPlot(data, { width, height, fontScale }, element.equalAxes)}
@@ -50,15 +62,9 @@ export function GraphElement(props: ElementProps): ReactElement {
           {data.xName}
         </Text>
       )}
+      {isInspecting && <GraphInspector {...props} onClose={() => setIsInspecting(false)} />}
     </FigureCard>
   );
-}
-
-export function describeGraph(title: string, { series, yExtent, yUnit }: GraphData): string {
-  if (!yExtent) return `${title} graph, no values`;
-  const [min, max] = yExtent.map((value) => formatSignificant(value, 3));
-  const names = series.length > 1 ? ` of ${series.map(({ name }) => name).join(', ')}` : '';
-  return `${title} graph${names}, from ${min} to ${max} ${yUnit}`.trim();
 }
 
 const styles = StyleSheet.create({ xName: { textAlign: 'center', marginTop: -4 } });

@@ -9,7 +9,6 @@ import { createMarkerPath } from './seriesMarkers';
 
 interface LegendProps {
   series: readonly GraphSeries[];
-  /** Left out of the names that start with it: "Acceleration x" under "Acceleration" is "x". */
   title: string;
 }
 
@@ -25,12 +24,17 @@ export function Legend({ series, title }: LegendProps): ReactElement | null {
             <Path d={createMarkerPath(index, 10, 5)} fill="currentColor" />
           </Svg>
           <Text variant="tiny" tone="secondaryText">
-            {name.startsWith(`${title} `) ? name.slice(title.length + 1) : name}
+            {shortenSeriesName(name, title)}
           </Text>
         </View>
       ))}
     </View>
   );
+}
+
+/** "Acceleration x" under the title "Acceleration" is "x". */
+export function shortenSeriesName(name: string, title: string): string {
+  return name.startsWith(`${title} `) ? name.slice(title.length + 1) : name;
 }
 
 const styles = StyleSheet.create({

@@ -60,9 +60,11 @@ interface StrokedPathProps {
   path: string;
   /** In points. */
   width: number;
+  /** In points. */
+  dashIntervals?: readonly number[];
 }
 
-export function StrokedPath({ path, width }: StrokedPathProps): ReactElement | null {
+export function StrokedPath({ path, width, dashIntervals }: StrokedPathProps): ReactElement | null {
   if (path === '') return null;
   return (
     <Path
@@ -72,7 +74,11 @@ export function StrokedPath({ path, width }: StrokedPathProps): ReactElement | n
       strokeCap="round"
       strokeJoin="round"
       strokeWidth={width * PATH_UNITS_PER_POINT}
-    />
+    >
+      {dashIntervals && (
+        <DashPathEffect intervals={dashIntervals.map((length) => length * PATH_UNITS_PER_POINT)} />
+      )}
+    </Path>
   );
 }
 

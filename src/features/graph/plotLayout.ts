@@ -29,7 +29,7 @@ export function layoutPlot(
   hasEqualAxes = false,
 ): PlotLayout {
   const labelScale = Math.min(size.fontScale, 1.4);
-  const height = size.height - TOP_MARGIN - LABEL_GAP - LABEL_HEIGHT * labelScale;
+  const height = Math.max(1, size.height - TOP_MARGIN - LABEL_GAP - LABEL_HEIGHT * labelScale);
   const yTickCount = Math.max(3, Math.round(height / 48));
   const labelLengths = getTicks(axes.yAxis, yTickCount).map(({ label }) => label.length);
   const labelLength = Math.max(MIN_LABEL_LENGTH, ...labelLengths) + (hasEqualAxes ? 1 : 0);

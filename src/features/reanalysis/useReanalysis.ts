@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState } from 'react';
+import { runInSlices } from '@/core/common/slices';
+import type { Range } from '@/core/display/graph/decimateTrace';
+import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
+import { EngineController } from '@/core/session/EngineController';
+import type { RunSource } from '@/core/session/RunSource';
+import { useServices } from '@/services/ServicesContext';
+
+/** A range may start this much before the first retained sample and still count as retained. */
+const RANGE_TOLERANCE_SECONDS = 1e-6;
+
+export interface Reanalysis {
+  /** The re-analysed run if there is one, else the saved run. */
+  source: RunSource;
+  /** The re-analysed run, with its range in the saved run's time. */
+  outcome: { controller: EngineController; range: Range } | null;
+  /** The fraction that is done while an analysis runs. */
+  progress: number | null;
+  /** Set when a requested range is no longer stored: the range that is. */
+  retainedRange: Range | null;
+  /** `range` is in the time of `source`. Defaults to the whole run. */
+  analyzeRange(range?: Range): void;
+  /** Stops an analysis, or dismisses `retainedRange`. */
+  cancel(): void;
+  showOriginal(): void;
+}
+
+/** Recomputes a saved run in memory. The stored run is never changed. */
+export function useReanalysis(savedSource: RunSource): Reanalysis {
+  const { clock } = useServices();
+  const [outcome, setOutcome] = useState<Reanalysis['outcome']>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const [retainedRange, setRetainedRange] = useState<Range | null>(null);
+  const abortController = useRef<AbortController | null>(null);
+  const source = outcome?.controller ?? savedSource;
+
+  useEffect(() => () => abortController.current?.abort(), []);
+  useEffect(() => () => outcome?.controller.dispose(), [outcome]);
+
+  function cancel(): void {
+    abortController.current?.abort();
+    setProgress(null);
+    setRetainedRange(null);
+  }
+
+  async function analyzeRange(requested: Range = [0, source.run.durationSeconds]): Promise<void> {
+    cancel();
+    const retained = getRetainedRange(source.run);
+    if (requested[0] < retained[0] - RANGE_TOLERANCE_SECONDS) return setRetainedRange(retained);
+
+    const { signal } = (abortController.current = new AbortController());
+    const engine = await runInSlices(
+      reanalyzeRun(source.run, requested),
+      clock,
+      signal,
+      setProgress,
+    );
+    if (!engine) return;
+    const offsetSeconds = outcome?.range[0] ?? 0;
+    setProgress(null);
+    setOutcome({
+      controller: new EngineController(engine, clock),
+      range: [requested[0] + offsetSeconds, requested[1] + offsetSeconds],
+    });
+  }
+
+  return {
+    source,
+    outcome,
+    progress,
+    retainedRange,
+    analyzeRange: (range) => void analyzeRange(range),
+    cancel,
+    showOriginal: () => setOutcome(null),
+  };
+}

@@ -1,7 +1,6 @@
-import { INPUT_KIND_DESCRIPTORS, type InputKind } from '@/core/experiment/inputKinds';
+import type { InputKind } from '@/core/experiment/inputKinds';
 import type { BuiltInSource, ElementSource } from '../defineExperiment';
-
-const AXES = ['x', 'y', 'z'];
+import { AXES, defineVectorInput, type InputSource, TIME_BUFFER } from './vectorInput';
 
 /**
  * Returns the input, buffers and views of a raw three-axis sensor. The buffer ids are `time` and
@@ -11,21 +10,18 @@ export function defineThreeAxisSensor(
   kind: InputKind,
   idPrefix: string,
   quantity: string,
-): Pick<BuiltInSource, 'inputs' | 'buffers' | 'views'> {
-  const [{ unit }] = INPUT_KIND_DESCRIPTORS[kind].channels;
-  const axisIds = AXES.map((axis) => idPrefix + axis.toUpperCase());
-  const [x, y, z] = axisIds;
+): Pick<BuiltInSource, 'buffers' | 'views'> & { inputs: InputSource[] } {
+  const { input, buffers, axisIds } = defineVectorInput(kind, idPrefix, {
+    rateHz: 100,
+    timeId: 'time',
+  });
   const magnitude = `${idPrefix}Magnitude`;
   const mapAxes = (createElement: (index: number) => ElementSource): ElementSource[] =>
     AXES.map((_, index) => ({ ...createElement(index), colorIndex: index }));
 
   return {
-    inputs: [{ id: 'input1', kind, rateHz: 100, outputs: { t: 'time', x, y, z, magnitude } }],
-    buffers: [
-      { id: 'time', name: 'Time', unit: 's' },
-      ...axisIds.map((id, index) => ({ id, name: `${quantity} ${AXES[index]}`, unit })),
-      { id: magnitude, name: 'Magnitude', unit },
-    ],
+    inputs: [input],
+    buffers: [TIME_BUFFER, ...buffers],
     views: [
       {
         title: 'Graph',

@@ -1,0 +1,47 @@
+import { INPUT_KIND_DESCRIPTORS, type InputKind } from '@/core/experiment/inputKinds';
+import type { BufferSource, BuiltInSource } from '../defineExperiment';
+
+export const AXES = ['x', 'y', 'z'];
+
+export type InputSource = NonNullable<BuiltInSource['inputs']>[number];
+
+export interface VectorInput {
+  input: InputSource;
+  /** The buffers of x, y, z and the magnitude. */
+  buffers: BufferSource[];
+  axisIds: string[];
+}
+
+interface VectorInputOptions {
+  rateHz: number;
+  /** Without it the time is not recorded, as for the second sensor of an experiment. */
+  timeId?: string;
+  maxLength?: number;
+}
+
+export const TIME_BUFFER: BufferSource = { id: 'time', name: 'Time', unit: 's' };
+
+/** Defines a three-axis input whose buffer ids are `idPrefix` followed by X, Y, Z and Magnitude. */
+export function defineVectorInput(
+  kind: InputKind,
+  idPrefix: string,
+  { rateHz, timeId, maxLength }: VectorInputOptions,
+): VectorInput {
+  const buffers = INPUT_KIND_DESCRIPTORS[kind].channels.map(({ key, name, unit }) => ({
+    id: idPrefix + key[0].toUpperCase() + key.slice(1),
+    name,
+    unit,
+    maxLength,
+  }));
+  const [x, y, z, magnitude] = buffers.map(({ id }) => id);
+  return {
+    input: {
+      id: kind,
+      kind,
+      rateHz,
+      outputs: { ...(timeId && { t: timeId }), x, y, z, magnitude },
+    },
+    buffers,
+    axisIds: [x, y, z],
+  };
+}

@@ -1,4 +1,17 @@
 import type { Scene } from '../../Scene';
-import { referenceTone } from './tones';
+import { echoRoom } from './echoRoom';
+import { bouncingBall, claps } from './impacts';
+import { passingSource } from './passingSource';
+import { melody, referenceTone, sungVowel, swellingHum, weakFundamental } from './tones';
 
-export const SOUND_SCENES: Scene[] = [referenceTone];
+export const SOUND_SCENES: Scene[] = [
+  referenceTone,
+  sungVowel,
+  melody,
+  weakFundamental,
+  swellingHum,
+  echoRoom,
+  passingSource,
+  claps,
+  bouncingBall,
+];

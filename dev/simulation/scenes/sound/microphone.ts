@@ -12,7 +12,7 @@ export interface SoundPath {
   gain: number;
 }
 
-export interface Room {
+interface Room {
   sources?: readonly SoundSource[];
   /** Standard deviation of the white noise. */
   noise?: number;

@@ -1,7 +1,8 @@
 import type { BufferKind } from '../../buffers/DataBuffer';
 import type { Frame } from '../../buffers/FrameBuffer';
+import type { BufferInfo } from '../../experiment/plan';
 import { MIN_HOP_SECONDS, planWindow, type WindowAnalyzer } from '../planWindow';
-import type { EventOutput, ParameterDescriptor, PlanContext, StepPlan } from '../types';
+import type { EventOutput, ParameterDescriptor, PlanContext, StepError, StepPlan } from '../types';
 
 const DEFAULT_SAMPLE_COUNT = 4096;
 /** A longer transform would hold a phone's JS thread for more than a tick. */
@@ -73,7 +74,7 @@ export function planSignals(
     MAX_SAMPLE_COUNT,
     params.getNumber('sampleCount') || operands[streamIndex].maxLength || DEFAULT_SAMPLE_COUNT,
   );
-  const hopSeconds = MIN_HOP_SECONDS * Math.ceil(sampleCount / FULL_RATE_SAMPLE_COUNT);
+  const hopSeconds = getHopSeconds(sampleCount);
   const plan = planWindow({
     outputs,
     sampleCount,
@@ -81,6 +82,44 @@ export function planSignals(
     createAnalyzer: createWindowAnalyzer,
   });
   return plan.mode === 'event' ? { ...plan, clockOperandIndex: streamIndex } : plan;
+}
+
+interface SignalWindowOptions {
+  outputs: readonly EventOutput[];
+  windowSeconds: number;
+  analyze(signal: Frame): readonly (number | Frame)[];
+}
+
+/** Plans a step on the last `windowSeconds` of a stream. It yields nothing until that is full. */
+export function planSignalWindow(
+  operand: BufferInfo,
+  { outputs, windowSeconds, analyze }: SignalWindowOptions,
+): StepPlan | StepError {
+  const sampleCount = windowSeconds * operand.rateHz;
+  if (sampleCount > MAX_SAMPLE_COUNT) {
+    const maxSeconds = (MAX_SAMPLE_COUNT / operand.rateHz).toPrecision(2);
+    const message = `These settings need ${windowSeconds.toPrecision(2)} s of data at once, but ${maxSeconds} s is the limit at this rate.`;
+    return { mode: 'error', message };
+  }
+
+  function createAnalyzer(): WindowAnalyzer {
+    let segmentStartTime: number | null = null;
+    return {
+      analyze({ times, columns }) {
+        segmentStartTime ??= times[0];
+        return times[0] > segmentStartTime ? analyze({ x: times, y: columns[0] }) : null;
+      },
+      startSegment() {
+        segmentStartTime = null;
+      },
+    };
+  }
+  const hopSeconds = getHopSeconds(sampleCount);
+  return planWindow({ outputs, windowSeconds, hopSeconds, createAnalyzer });
+}
+
+function getHopSeconds(sampleCount: number): number {
+  return MIN_HOP_SECONDS * Math.ceil(sampleCount / FULL_RATE_SAMPLE_COUNT);
 }
 
 /** Returns the values of two array outputs: `y` over `x`, and the axis itself. */

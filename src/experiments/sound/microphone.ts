@@ -1,0 +1,67 @@
+import { defineExperiment, defineFormula } from '../defineExperiment';
+import { CLIPPING_LEVEL, defineHistory, defineWaveform } from './parts';
+
+const ONE_SECOND_OF_SAMPLES = 48_000;
+const waveform = defineWaveform(0.02);
+
+export const microphone = defineExperiment({
+  id: 'microphone',
+  title: 'Microphone',
+  category: 'Raw sensors',
+  description: 'See the shape of a sound',
+  icon: 'mic',
+  guide: {
+    setup: 'The main microphone is the small hole in the bottom edge of the phone.',
+    steps: [
+      'Press Play and sing a long "aah".',
+      'Sing higher: the waves move closer together. Sing louder: they grow.',
+      'Whistle, and compare its smooth wave with the wiggly one of your voice.',
+    ],
+    physics:
+      'Sound is air pressure that rises and falls hundreds of times a second. The microphone measures it about 48 000 times a second, on a scale from −1 to 1. Like an oscilloscope, the app starts each picture at the same point of the wave, so a steady note stands still.',
+  },
+  inputs: [{ id: 'input1', kind: 'microphone', outputs: { t: 'time', value: 'sound' } }],
+  buffers: [
+    { id: 'time', name: 'Time', unit: 's', maxLength: ONE_SECOND_OF_SAMPLES },
+    { id: 'sound', name: 'Sound', maxLength: ONE_SECOND_OF_SAMPLES },
+    ...waveform.buffers,
+    { id: 'shownMilliseconds', name: 'Time shown', unit: 'ms', initialValue: 10 },
+    defineHistory('levelDecibels', 'Level', 'dBFS'),
+    defineHistory('peakAmplitude', 'Amplitude'),
+    defineHistory('status', 'Status'),
+  ],
+  steps: [
+    ...waveform.steps,
+    { op: 'level', inputs: ['sound'], outputs: ['levelDecibels', '', 'peakAmplitude'] },
+    defineFormula('status', `peakAmplitude >= ${CLIPPING_LEVEL}`),
+  ],
+  views: [
+    {
+      title: 'Waveform',
+      elements: [
+        { type: 'value', bindings: ['peakAmplitude'], decimals: 3 },
+        { type: 'value', bindings: ['levelDecibels'], decimals: 1 },
+        { ...waveform.graph, xMaxBinding: 'shownMilliseconds' },
+        {
+          type: 'slider',
+          bindings: ['shownMilliseconds'],
+          min: 1,
+          max: 20,
+          step: 1,
+          caption: 'Shorten it to see high notes',
+        },
+        { type: 'graph', bindings: ['peakAmplitude'], windowSeconds: 20 },
+        {
+          type: 'info',
+          bindings: ['status'],
+          options: ['', 'Too loud'],
+          optionTones: ['neutral', 'warning'],
+          optionDetails: [
+            'The microphone can record amplitudes up to 1.',
+            'The tops of the waves are cut off. Move further away.',
+          ],
+        },
+      ],
+    },
+  ],
+});

@@ -21,9 +21,7 @@ interface PlotGestureOptions {
   dispatch(action: ViewportAction): void;
 }
 
-/** The callbacks update React state, so they run on the JS thread. */
-const ON_JS_THREAD = { disableReanimated: true };
-
+/** The callbacks update React state, so `disableReanimated` keeps them on the JS thread. */
 export function usePlotGestures(options: PlotGestureOptions): ComposedGesture {
   const { layout, isYFixed, cursors, onMoveCursor, dispatch } = options;
   const { xAxis, yAxis, left, top, width, height } = layout;
@@ -38,7 +36,7 @@ export function usePlotGestures(options: PlotGestureOptions): ComposedGesture {
   }
 
   const pan = usePanGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     maxPointers: 1,
     minDistance: 2,
     onBegin({ x }) {
@@ -53,7 +51,7 @@ export function usePlotGestures(options: PlotGestureOptions): ComposedGesture {
   });
 
   const pinch = usePinchGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     onUpdate({ scaleChange: factor, focalX, focalY }) {
       dispatch({ type: 'zoom', axis: 'x', shown: xAxis, factor, focus: (focalX - left) / width });
       if (!isYFixed) return;
@@ -68,7 +66,7 @@ export function usePlotGestures(options: PlotGestureOptions): ComposedGesture {
   });
 
   const doubleTap = useTapGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     numberOfTaps: 2,
     maxDistance: 20,
     onActivate: () => dispatch({ type: 'reset' }),

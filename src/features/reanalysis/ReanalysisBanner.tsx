@@ -38,7 +38,7 @@ export function ReanalysisBanner({
     const analyzeButton = retainedRange[1] > retainedRange[0] && (
       <TextButton
         label="Analyse what was kept"
-        onPress={() => reanalysis.analyzeRange(retainedRange)}
+        onPress={() => reanalysis.analyzeRange?.(retainedRange)}
       />
     );
     return (

@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { runInSlices } from '@/core/common/slices';
 import type { Range } from '@/core/display/graph/decimateTrace';
+import { planExperiment } from '@/core/experiment/planExperiment';
 import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
 import { EngineController } from '@/core/session/EngineController';
 import type { RunSource } from '@/core/session/RunSource';
@@ -18,8 +19,11 @@ export interface Reanalysis {
   progress: number | null;
   /** Set when a requested range is no longer stored: the range that is. */
   retainedRange: Range | null;
-  /** `range` is in the time of `source`. Defaults to the whole run. */
-  analyzeRange(range?: Range): void;
+  /**
+   * `range` is in the time of `source`, and defaults to the whole run. `null` if this version of
+   * the app cannot compute the run's experiment.
+   */
+  analyzeRange: ((range?: Range) => void) | null;
   /** Stops an analysis, or dismisses `retainedRange`. */
   cancel(): void;
   showOriginal(): void;
@@ -33,6 +37,8 @@ export function useReanalysis(savedSource: RunSource): Reanalysis {
   const [retainedRange, setRetainedRange] = useState<Range | null>(null);
   const abortController = useRef<AbortController | null>(null);
   const source = outcome?.controller ?? savedSource;
+  const { experiment } = savedSource.run;
+  const isComputable = useMemo(() => planExperiment(experiment).issues.length === 0, [experiment]);
 
   useEffect(() => () => abortController.current?.abort(), []);
   useEffect(() => () => outcome?.controller.dispose(), [outcome]);
@@ -69,7 +75,7 @@ export function useReanalysis(savedSource: RunSource): Reanalysis {
     outcome,
     progress,
     retainedRange,
-    analyzeRange: (range) => void analyzeRange(range),
+    analyzeRange: isComputable ? (range) => void analyzeRange(range) : null,
     cancel,
     showOriginal: () => setOutcome(null),
   };

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../src/ui/palette';
+import { DARK_PALETTE, getTint, LIGHT_PALETTE, type Palette } from '../src/ui/palette';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/core/remote/page.generated.ts');
@@ -54,11 +54,13 @@ async function bundleFile(fileName: string): Promise<string> {
   return outputFiles[0].text;
 }
 
-/** Declares each color as a CSS variable: `--card`, `--secondaryText`, `--series0` and so on. */
+/** Declares each color as a CSS variable: `--card`, `--accentTint`, `--series0` and so on. */
 function formatPalette(selector: string, { isDark, series, ...colors }: Palette): string {
   const declarations = [
     `color-scheme:${isDark ? 'dark' : 'light'}`,
-    ...Object.entries(colors).map(([name, color]) => `--${name}:${color}`),
+    ...Object.entries(colors).map(
+      ([name, color]) => `--${name}:${color};--${name}Tint:${getTint(color)}`,
+    ),
     ...series.map((color, index) => `--series${index}:${color}`),
   ];
   return `${selector}{${declarations.join(';')}}`;

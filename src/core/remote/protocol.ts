@@ -1,9 +1,9 @@
-import type { GraphData, GraphSeries } from '../display/graph/GraphModel';
 import type { Readout, Status } from '../display/readouts';
 import type { ViewDefinition } from '../experiment/schema';
 import type { Drawing } from '../motion/drawing';
 import type { ProblemText } from '../session/describeProblem';
 import type { RunStatus } from '../session/runState';
+import type { PackedGraph, PackedSpectrogram } from './packFigures';
 
 export const CODE_LENGTH = 6;
 /** A random id that a page sends with each request, so that the phone can count browsers. */
@@ -49,24 +49,9 @@ export type ElementData =
   | { type: 'readout'; readout: Readout }
   | { type: 'status'; status: Status }
   | { type: 'graph'; graph: PackedGraph }
+  | { type: 'spectrogram'; spectrogram: PackedSpectrogram }
   | { type: 'drawing'; drawing: Drawing }
   | { type: 'table'; table: TableRows };
-
-export interface PackedGraph extends Omit<GraphData, 'series' | 'levels'> {
-  series: PackedSeries[];
-  levels: (number | null)[];
-}
-
-export interface PackedSeries extends Omit<GraphSeries, 'x' | 'y'> {
-  x: PackedValues;
-  y: PackedValues;
-}
-
-/** Base64 of 32-bit floats, each relative to `origin` so that small differences survive. */
-export interface PackedValues {
-  origin: number;
-  base64: string;
-}
 
 export interface TableRows {
   columns: { name: string; unit: string }[];

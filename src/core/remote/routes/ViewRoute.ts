@@ -53,8 +53,7 @@ export class ViewRoute {
     if (!body) {
       const definition = needsDefinition ? this.getDefinition(model, role) : undefined;
       const head = JSON.stringify({ definition, status: this.getStatus() }).slice(0, -1);
-      const elements = model.getElementsJson(parseZoom(zoomText), head.length);
-      body = strToU8(`${head},"elements":${elements}}`);
+      body = strToU8(`${head},"elements":${model.getElementsJson(parseZoom(zoomText))}}`);
       if (this.bodies.size >= MAX_CACHED_BODY_COUNT) this.bodies.clear();
       this.bodies.set(key, body);
     }

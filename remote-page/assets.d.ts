@@ -1,0 +1,4 @@
+declare module 'lucide-static/icons/*.svg' {
+  const markup: string;
+  export default markup;
+}

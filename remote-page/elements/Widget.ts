@@ -1,0 +1,34 @@
+import type { Range } from '@/core/display/graph/decimateTrace';
+import type { ViewElement } from '@/core/experiment/elementSchema';
+import type { ElementData, RemoteStatus } from '@/core/remote/protocol';
+import type { Command } from '../PhoneClient';
+
+export interface ViewActions {
+  canControl: boolean;
+  /** Resolves when the phone has answered. The screen shows a refusal. */
+  sendCommand(command: Command): Promise<void>;
+  getZoom(elementIndex: number): Range | null;
+  setZoom(elementIndex: number, range: Range | null): void;
+}
+
+export interface WidgetContext extends ViewActions {
+  element: ViewElement;
+  /** Of `element` within its view. */
+  index: number;
+}
+
+/** The page's rendering of one view element. */
+export interface Widget {
+  readonly node: HTMLElement;
+  update?(data: ElementData, status: RemoteStatus): void;
+  dispose?(): void;
+}
+
+export function getValues(data: ElementData): number[] {
+  return data.type === 'values' ? data.values.map((value) => value ?? NaN) : [];
+}
+
+export function getEmptyHint(status: RemoteStatus, canControl: boolean): string {
+  if (status.durationSeconds > 0) return 'No values yet';
+  return canControl ? 'Press Play to measure' : 'Waiting for the measurement to start';
+}

@@ -21,7 +21,12 @@ export function defineThreeAxisSensor(
 
   return {
     inputs: [input],
-    buffers: [TIME_BUFFER, ...buffers],
+    buffers: [
+      TIME_BUFFER,
+      ...buffers.map((buffer) =>
+        buffer.id === magnitude ? { ...buffer, name: 'Magnitude' } : buffer,
+      ),
+    ],
     views: [
       {
         title: 'Graph',

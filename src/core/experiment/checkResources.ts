@@ -10,6 +10,7 @@ const MAX_OPERATIONS_PER_SECOND = 20e6;
 const RUN_SECONDS = 3600;
 const BYTES_PER_VALUE = Float64Array.BYTES_PER_ELEMENT;
 const DEFAULT_ARRAY_LENGTH = 4096;
+const MAX_TRANSFORM_LENGTH = 65_536;
 
 interface StepCost {
   operationsPerSecond: number;
@@ -78,7 +79,7 @@ function estimateStepCost(
     const windowLength = arrayLengths.get(clockId) ?? DEFAULT_ARRAY_LENGTH;
     return { operationsPerSecond: clock.rateHz * windowLength * passCount, windowLength };
   }
-  const windowLength = Math.min(MAX_BUFFER_LENGTH, getWindowLength(step, clock));
+  const windowLength = getWindowLength(step, clock);
   const windowRateHz = plan.mode === 'event' ? (plan.rateHz ?? 0) : 0;
   const transformFactor = hasArrayOutput(step) ? Math.log2(windowLength + 1) : 1;
   const windowOperations = windowRateHz * windowLength * transformFactor;
@@ -88,8 +89,8 @@ function estimateStepCost(
 function getWindowLength(step: PlannedStep, clock: BufferInfo): number {
   const sampleCount = getNumberParameter(step, 'sampleCount');
   const windowSeconds = getNumberParameter(step, 'windowSeconds');
-  const transformLength = hasArrayOutput(step) ? clock.maxLength || DEFAULT_ARRAY_LENGTH : 0;
-  return sampleCount || windowSeconds * clock.rateHz || transformLength;
+  const transformLength = Math.min(clock.maxLength || DEFAULT_ARRAY_LENGTH, MAX_TRANSFORM_LENGTH);
+  return sampleCount || windowSeconds * clock.rateHz || (hasArrayOutput(step) ? transformLength : 0);
 }
 
 function hasArrayOutput({ plan }: PlannedStep): boolean {

@@ -23,7 +23,7 @@ export function extractExperimentEntry(zipBytes: Uint8Array): Uint8Array {
   }
 }
 
-function listEntries(zipBytes: Uint8Array): UnzipFileInfo[] {
+export function listEntries(zipBytes: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
   unzipSync(zipBytes, {
     filter(entry) {
@@ -36,7 +36,8 @@ function listEntries(zipBytes: Uint8Array): UnzipFileInfo[] {
 
 /** Prefers `experiment.json` in any directory, then a JSON file under another name. */
 function selectEntry(entries: readonly UnzipFileInfo[]): UnzipFileInfo {
-  const getBaseName = ({ name }: UnzipFileInfo): string => name.replace(/.*[/\\]/, '').toLowerCase();
+  const getBaseName = ({ name }: UnzipFileInfo): string =>
+    name.replace(/.*[/\\]/, '').toLowerCase();
   const namedEntries = entries.filter((entry) => getBaseName(entry) === EXPERIMENT_ENTRY_NAME);
   const jsonEntries = entries.filter((entry) => getBaseName(entry).endsWith('.json'));
   const candidates = namedEntries.length > 0 ? namedEntries : jsonEntries;

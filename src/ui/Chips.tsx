@@ -45,5 +45,10 @@ export function Chips<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  chip: { justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADIUS.full },
+  chip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.full,
+  },
 });

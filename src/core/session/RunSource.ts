@@ -16,3 +16,8 @@ export interface RunSource {
   /** Calls `listener` when buffers may have changed. */
   readonly subscribe: (listener: () => void) => Unsubscribe;
 }
+
+/** Returns a source without controls that never notifies. */
+export function createReadOnlySource(run: RunData): RunSource {
+  return { run, controls: null, subscribe: () => () => {} };
+}

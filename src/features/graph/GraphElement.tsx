@@ -1,12 +1,12 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useContext, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GraphModel } from '@/core/display/graph/GraphModel';
 import { getElementLabel } from '@/core/display/readouts';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { useWidth } from '@/ui/useWidth';
-import { GraphInspector } from '../inspector/GraphInspector';
+import { InspectGraphContext } from '../inspector/InspectGraphContext';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
 import { useElementVersion } from '../views/useElementVersion';
@@ -23,19 +23,19 @@ export function GraphElement(props: ElementProps): ReactElement {
   useElementVersion(props);
   const { fontScale } = useWindowDimensions();
   const [width, onLayout] = useWidth();
-  const [isInspecting, setIsInspecting] = useState(false);
+  const inspectGraph = useContext(InspectGraphContext);
   const model = useMemo(() => new GraphModel(element), [element]);
 
   const data = model.getData(source.run, Math.max(width, 1));
   const title = getElementLabel(element, source.run);
   const minHeight = data.series.length > 1 || element.equalAxes ? 230 : 170;
   const height = Math.round(Math.min(MAX_HEIGHT, Math.max(minHeight, width * 0.5)));
-  const inspectButton = (
+  const inspectButton = inspectGraph && (
     <IconButton
       label={`Inspect ${title}`}
       icon={Maximize2}
       variant="quiet"
-      onPress={() => setIsInspecting(true)}
+      onPress={() => inspectGraph(element)}
     />
   );
   return (
@@ -48,7 +48,7 @@ export function GraphElement(props: ElementProps): ReactElement {
         onLayout={onLayout}
         style={{ height }}
       >
-        {width > 0 && !isInspecting && (
+        {width > 0 && (
           <Plot
             data={data}
             layout={layoutPlot(data, { width, height, fontScale }, element.equalAxes)}
@@ -62,7 +62,6 @@ export function GraphElement(props: ElementProps): ReactElement {
           {data.xName}
         </Text>
       )}
-      {isInspecting && <GraphInspector {...props} onClose={() => setIsInspecting(false)} />}
     </FigureCard>
   );
 }

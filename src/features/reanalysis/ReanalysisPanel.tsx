@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useServices } from '@/services/ServicesContext';
 import type { RunSummary } from '@/storage/runs/runSummary';
 import { SaveRunSheet } from '../savedRuns/SaveRunSheet';
 import { useRunStore } from '../savedRuns/useRunStore';
@@ -15,6 +16,7 @@ interface ReanalysisPanelProps {
 /** The state of a re-analysis, and the saving of its outcome as a new run. */
 export function ReanalysisPanel({ reanalysis, summary }: ReanalysisPanelProps): ReactElement {
   const store = useRunStore();
+  const { clock } = useServices();
   const [isSaving, setIsSaving] = useState(false);
   const controller = reanalysis.outcome?.controller;
   return (
@@ -27,7 +29,7 @@ export function ReanalysisPanel({ reanalysis, summary }: ReanalysisPanelProps): 
             await controller.waitForAnalysis();
             return store.saveRun(
               controller.run,
-              { ...labels, startedAt: summary.startedAt },
+              { ...labels, startedAt: summary.startedAt ?? clock.getDate() },
               options,
             );
           }}

@@ -1,9 +1,12 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { RunSource } from '@/core/session/RunSource';
+import type { ViewElement } from '@/core/experiment/elementSchema';
+import { createReadOnlySource, type RunSource } from '@/core/session/RunSource';
 import { useBottomPadding } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SPACING } from '@/ui/theme';
+import { GraphInspector } from '../inspector/GraphInspector';
+import { InspectGraphContext } from '../inspector/InspectGraphContext';
 import { ViewBlocks } from './ViewBlocks';
 
 interface ViewTabsProps {
@@ -16,6 +19,9 @@ interface ViewTabsProps {
 export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
   const { views } = source.run.experiment;
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const [inspectedElement, setInspectedElement] = useState<ViewElement | null>(null);
+  // The view beneath the inspector keeps its scroll position, but receives no updates.
+  const coveredSource = useMemo(() => createReadOnlySource(source.run), [source]);
   const viewIndex = Math.min(selectedIndex, views.length - 1);
   return (
     <View style={styles.container}>
@@ -38,8 +44,21 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
         contentContainerStyle={[styles.content, { paddingBottom: useBottomPadding() }]}
       >
         {children}
-        <ViewBlocks key={viewIndex} view={views[viewIndex]} source={source} />
+        <InspectGraphContext value={setInspectedElement}>
+          <ViewBlocks
+            key={viewIndex}
+            view={views[viewIndex]}
+            source={inspectedElement ? coveredSource : source}
+          />
+        </InspectGraphContext>
       </ScrollView>
+      {inspectedElement && (
+        <GraphInspector
+          element={inspectedElement}
+          source={source}
+          onClose={() => setInspectedElement(null)}
+        />
+      )}
     </View>
   );
 }

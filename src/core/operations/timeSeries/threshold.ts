@@ -16,7 +16,8 @@ export const threshold: OperationDescriptor = {
     'the upper level gives a range that wraps (330 to 30 is red). NaN is outside a range, and is ' +
     'otherwise skipped. After a crossing, the value must return past the level by `hysteresis`; ' +
     'for `both`, it must pass the level by half of that each time. The time is always that of ' +
-    'the level itself. The first sample, also after a pause, is no crossing.',
+    'the level itself, interpolated linearly unless the sensor reports only changes (proximity, ' +
+    'light, location). The first sample, also after a pause, is no crossing.',
   inputs: [
     { name: 'Values', kinds: ['stream'] },
     { name: 'Level', kinds: NUMBER_KINDS },
@@ -97,7 +98,7 @@ export const threshold: OperationDescriptor = {
       quietSeconds: params.getNumber('quietSeconds'),
       wrapPeriod: params.getNumber('wrapPeriod'),
       useMagnitude: params.getBoolean('useMagnitude'),
-      interpolate: params.getBoolean('interpolate'),
+      interpolate: params.getBoolean('interpolate') && !operands[0].isSparse,
     };
     const minIntervalSeconds = Math.max(options.holdOffSeconds, options.quietSeconds);
     return {

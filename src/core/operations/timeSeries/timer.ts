@@ -1,6 +1,7 @@
 import type { Emit, EventProcessor, OperationDescriptor, SampleBlock } from '../types';
 
 const READOUT_RATE_HZ = 10;
+const LATE_OFFSET_SECONDS = 1e-6;
 const INTERVAL_GROUP = 0;
 const READOUT_GROUP = 1;
 
@@ -72,7 +73,7 @@ class Stopwatch implements EventProcessor {
   private startTime: number | null = null;
   /** The next readout is due at `tickIndex / READOUT_RATE_HZ`. */
   private tickIndex = 1;
-  private hasReadout = false;
+  private readoutTime = -Infinity;
 
   constructor(
     private readonly isLapMode: boolean,
@@ -90,7 +91,9 @@ class Stopwatch implements EventProcessor {
       if (interval !== null) this.emit(time, [interval, NaN], INTERVAL_GROUP);
       const stops = interval !== null && !this.isLapMode;
       this.startTime = stops ? null : eventTime;
-      this.emitReadout(time, stops ? interval : time - eventTime);
+      // An event of a sparse input can arrive after the clock has passed its time.
+      const readoutTime = time > this.readoutTime ? time : this.readoutTime + LATE_OFFSET_SECONDS;
+      this.emitReadout(readoutTime, stops ? interval : readoutTime - eventTime);
     }
   }
 
@@ -104,7 +107,7 @@ class Stopwatch implements EventProcessor {
 
   /** A stopped stopwatch emits no ticks, except for one initial 0. */
   private emitTicks(isDue: (tickTime: number) => boolean): void {
-    while (this.startTime !== null || !this.hasReadout) {
+    while (this.startTime !== null || this.readoutTime === -Infinity) {
       const tickTime = this.tickIndex / READOUT_RATE_HZ;
       if (!isDue(tickTime)) return;
       this.emitReadout(tickTime, tickTime - (this.startTime ?? tickTime));
@@ -113,7 +116,7 @@ class Stopwatch implements EventProcessor {
 
   private emitReadout(time: number, elapsedSeconds: number): void {
     this.emit(time, [NaN, elapsedSeconds], READOUT_GROUP);
-    this.hasReadout = true;
+    this.readoutTime = time;
     this.tickIndex = Math.round(time * READOUT_RATE_HZ);
     if (this.tickIndex / READOUT_RATE_HZ <= time) this.tickIndex += 1;
   }

@@ -53,7 +53,7 @@ export function getShownColumnIds(elements: readonly ViewElement[], run: RunData
   );
 }
 
-function formatHeader(name: string, unit: string): string {
+export function formatHeader(name: string, unit: string): string {
   return unit ? `${name} (${unit})` : name;
 }
 

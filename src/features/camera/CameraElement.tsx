@@ -1,7 +1,87 @@
-import type { ReactElement } from 'react';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RunData } from '@/core/buffers/RunData';
+import { getAreaKey, getMeasuredArea } from '@/core/camera/cameraInput';
+import type { MeasuredArea } from '@/core/camera/measureFrame';
+import { RunSession } from '@/core/session/RunSession';
+import type { CameraPreview } from '@/services/camera';
+import { useServices } from '@/services/ServicesContext';
+import { Badge } from '@/ui/Badge';
+import { SPACING } from '@/ui/theme';
+import { useWidth } from '@/ui/useWidth';
+import { Caption } from '../views/Caption';
 import type { ElementProps } from '../views/ElementProps';
+import { FigureCard } from '../views/FigureCard';
+import { Viewfinder } from './Viewfinder';
+
+const MAX_VIEWFINDER_WIDTH = 260;
+
+const STATUSES = {
+  recorded: {
+    badge: { label: 'No picture', icon: CircleDashed },
+    detail: 'A run keeps only the measured numbers. No picture is ever stored.',
+  },
+  off: {
+    badge: { label: 'Camera off', icon: CircleDashed },
+    detail: 'Point the camera first, then press Play. No picture is ever stored.',
+  },
+  adjusting: {
+    badge: { label: 'Adjusting', icon: CircleDashed, tone: 'accent' },
+    detail: 'Hold still while the camera sets its exposure.',
+  },
+  locked: {
+    badge: { label: 'Exposure locked', icon: Lock, tone: 'success' },
+    detail: 'Only the outlined part is measured. To set the exposure again, press Pause and Play.',
+  },
+  automatic: {
+    badge: { label: 'Auto exposure', icon: TriangleAlert, tone: 'warning' },
+    detail: "This camera couldn't lock its exposure, so it hides slow changes of light.",
+  },
+} as const;
 
 /** The live camera preview with the measured region. */
-export function CameraElement(_: ElementProps): ReactElement | null {
-  return null;
+export function CameraElement({ element, source }: ElementProps): ReactElement {
+  const { subscribeToCameraPreview } = useServices();
+  const [preview, setPreview] = useState<CameraPreview | null>(null);
+  const [width, onLayout] = useWidth();
+  const isLive = source instanceof RunSession;
+  useEffect(() => {
+    if (isLive) return subscribeToCameraPreview(setPreview);
+  }, [isLive, subscribeToCameraPreview]);
+  useSyncExternalStore(source.subscribe, () => getAreas(source.run).map(getAreaKey).join());
+
+  const { badge, detail } = STATUSES[isLive ? (preview?.exposure ?? 'off') : 'recorded'];
+  return (
+    <FigureCard title={element.label || 'Camera'} caption={element.caption}>
+      <View onLayout={onLayout} style={styles.row}>
+        <Viewfinder
+          thumbnail={preview?.thumbnail ?? null}
+          areas={getAreas(source.run)}
+          width={Math.min(MAX_VIEWFINDER_WIDTH, Math.floor(0.46 * width))}
+        />
+        <View style={styles.status}>
+          <Badge {...badge} />
+          <Caption>{detail}</Caption>
+        </View>
+      </View>
+    </FigureCard>
+  );
 }
+
+/** Returns the distinct areas that the run's camera inputs measure. */
+function getAreas({ experiment, buffers }: RunData): MeasuredArea[] {
+  const getOperandValue = (operand: string): number =>
+    buffers.get(operand)?.getLastValue() ?? Number(operand);
+  const areas = experiment.inputs
+    .filter((input) => input.kind === 'camera')
+    .map((input) => getMeasuredArea(input, getOperandValue));
+  return [...new Map(areas.map((area) => [getAreaKey(area), area])).values()];
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  status: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
+});

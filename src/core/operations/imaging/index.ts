@@ -1,3 +1,4 @@
 import type { OperationDescriptor } from '../types';
+import { edgeTime } from './edgeTime';
 
-export const IMAGING_OPERATIONS: OperationDescriptor[] = [];
+export const IMAGING_OPERATIONS: OperationDescriptor[] = [edgeTime];

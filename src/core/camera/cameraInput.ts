@@ -1,0 +1,46 @@
+import type { SampleBatch } from '../engine/SampleBatch';
+import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
+import type { InputDefinition } from '../experiment/schema';
+import type { AreaMeasures, MeasuredArea } from './measureFrame';
+
+export const MIN_REGION_PERCENT = 10;
+export const MAX_REGION_PERCENT = 100;
+export const DEFAULT_REGION_PERCENT = 50;
+
+export function getRequestedRateHz({ rateHz }: InputDefinition): number {
+  return rateHz || INPUT_KIND_DESCRIPTORS.camera.defaultRateHz;
+}
+
+/** Without a `cameraRegion`, a row spans the whole frame and a region has the default size. */
+export function getMeasuredArea(
+  { cameraMeasure, cameraRegion }: InputDefinition,
+  getOperandValue: (operand: string) => number,
+): MeasuredArea {
+  const isRow = cameraMeasure === 'rowLuminance';
+  const percent = cameraRegion === null ? NaN : getOperandValue(cameraRegion);
+  if (Number.isNaN(percent)) {
+    return { isRow, sizePercent: isRow ? MAX_REGION_PERCENT : DEFAULT_REGION_PERCENT };
+  }
+  const sizePercent = Math.min(MAX_REGION_PERCENT, Math.max(MIN_REGION_PERCENT, percent));
+  return { isRow, sizePercent };
+}
+
+/** Equal areas have equal keys. */
+export function getAreaKey({ isRow, sizePercent }: MeasuredArea): string {
+  return `${isRow ? 'row' : 'region'}:${sizePercent}`;
+}
+
+/** Selects the input's measure from each frame's measures. */
+export function createCameraBatch(
+  { cameraMeasure }: InputDefinition,
+  times: readonly number[],
+  measuresByFrame: readonly AreaMeasures[],
+): SampleBatch {
+  const clipping = measuresByFrame.map((measures) => measures.clipping);
+  if (cameraMeasure === 'rowLuminance') {
+    const frames = measuresByFrame.flatMap((m) => ('rowLuminance' in m ? [m.rowLuminance] : []));
+    return { times, channels: { clipping }, frames };
+  }
+  const value = measuresByFrame.map((m) => ('luma' in m && cameraMeasure ? m[cameraMeasure] : NaN));
+  return { times, channels: { value, clipping } };
+}

@@ -1,0 +1,87 @@
+import {
+  type BufferSource,
+  type BuiltInSource,
+  defineFormula,
+  type ElementSource,
+  type StepSource,
+} from '../defineExperiment';
+import {
+  CAMERA_ELEMENTS,
+  CLIPPING_BUFFER,
+  IS_OVEREXPOSED,
+  OVEREXPOSED_DETAIL,
+  REGION_BUFFER,
+  STATUS_BUFFER,
+} from './cameraParts';
+
+export const STOPWATCH_BUFFERS: BufferSource[] = [
+  CLIPPING_BUFFER,
+  { id: 'isOverexposed', name: 'Overexposed' },
+  { id: 'crossingTime', name: 'Crossing time', unit: 's' },
+  { id: 'intervalSeconds', name: 'Interval', unit: 's' },
+  { id: 'meanIntervalSeconds', name: 'Average interval', unit: 's' },
+  { id: 'intervalDeviationSeconds', name: 'Standard deviation', unit: 's' },
+  { id: 'elapsedSeconds', name: 'Stopwatch', unit: 's' },
+  STATUS_BUFFER,
+  REGION_BUFFER,
+];
+
+/** The steps that turn the event times in the buffer `eventTimeId` into intervals and statuses. */
+export function defineStopwatchSteps(eventTimeId: string): StepSource[] {
+  return [
+    {
+      op: 'timer',
+      inputs: [eventTimeId],
+      outputs: ['intervalSeconds', 'elapsedSeconds'],
+      params: { mode: 'startStop' },
+    },
+    {
+      op: 'average',
+      inputs: ['intervalSeconds'],
+      outputs: ['meanIntervalSeconds', 'intervalDeviationSeconds'],
+    },
+    defineFormula('status', 'elapsedSeconds == 0 ? 1 : elapsedSeconds == intervalSeconds ? 3 : 2'),
+    defineFormula('isOverexposed', IS_OVEREXPOSED),
+  ];
+}
+
+/** `trigger` names the event in the user's words. `graph` shows the signal with its limits. */
+export function defineStopwatchViews(
+  trigger: string,
+  controls: ElementSource[],
+  graph: ElementSource,
+): BuiltInSource['views'] {
+  const stopwatchElements: ElementSource[] = [
+    { type: 'value', label: 'Time', bindings: ['elapsedSeconds'], decimals: 3, prominent: true },
+    {
+      type: 'info',
+      bindings: ['status'],
+      options: ['Ready', 'Waiting', 'Running', 'Stopped'],
+      optionTones: ['neutral', 'neutral', 'good', 'good'],
+      optionDetails: [
+        `Starts and stops when ${trigger}.`,
+        `Starts when ${trigger}.`,
+        `Stops when ${trigger}.`,
+        `Starts again when ${trigger}.`,
+      ],
+    },
+  ];
+  const clippingStatus: ElementSource = {
+    type: 'info',
+    label: 'Exposure',
+    bindings: ['isOverexposed'],
+    options: ['Not overexposed', 'Overexposed'],
+    optionTones: ['neutral', 'warning'],
+    optionDetails: ['', OVEREXPOSED_DETAIL],
+  };
+  const intervalElements: ElementSource[] = [
+    { type: 'value', label: 'Average', bindings: ['meanIntervalSeconds'], decimals: 3 },
+    { type: 'value', bindings: ['intervalDeviationSeconds'], decimals: 3 },
+    { type: 'table', label: 'All intervals', bindings: ['intervalSeconds'], decimals: 3 },
+  ];
+  return [
+    { title: 'Stopwatch', elements: [...stopwatchElements, ...controls, graph] },
+    { title: 'Intervals', elements: intervalElements },
+    { title: 'Camera', elements: [...CAMERA_ELEMENTS, clippingStatus] },
+  ];
+}

@@ -25,7 +25,7 @@ export class SqlJsConnection implements SqlExecutor {
     }
   }
 
-  /** Returns the database file. sql.js reopens the connection, which drops an open transaction. */
+  /** Returns the database file. Throws inside a transaction. sql.js reopens the connection. */
   exportFile(): Uint8Array {
     const bytes = this.sqlite.export();
     this.enableForeignKeys();

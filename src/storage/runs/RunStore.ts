@@ -1,6 +1,6 @@
 import type { RunData } from '@/core/buffers/RunData';
 import { Emitter } from '@/core/common/Emitter';
-import type { Database, SqlValue } from '@/services/storage';
+import type { Database, SqlRow, SqlValue } from '@/services/storage';
 import { readRun, type StoredRun } from './readRun';
 import {
   MAX_RUN_NAME_LENGTH,
@@ -12,6 +12,8 @@ import {
 import { RunWriter } from './RunWriter';
 import type { TaskOptions } from './TaskOptions';
 
+/** The JS thread is free between two pages. */
+const RUNS_PER_PAGE = 500;
 /** Leaves room for a space and four digits. */
 const MAX_NAME_PREFIX_LENGTH = MAX_RUN_NAME_LENGTH - 5;
 
@@ -28,13 +30,23 @@ export class RunStore {
   constructor(readonly database: Database) {}
 
   /** Lists the newest run first, without the drafts of `activeWriters`. Loads no samples. */
-  async listRuns(kind: RunKind): Promise<RunSummary[]> {
+  listRuns(kind: RunKind): Promise<RunSummary[]> {
     const condition = kind === 'saved' ? 'NOT is_draft' : 'is_draft';
-    const rows = await this.database.execute(
-      `SELECT ${SUMMARY_COLUMNS} FROM runs WHERE ${condition} ORDER BY id DESC`,
-    );
-    const activeIds = [...this.activeWriters].map((writer) => writer.runId);
-    return rows.map(parseRunSummary).filter(({ id }) => !activeIds.includes(id));
+    return this.database.runTransaction(async (transaction) => {
+      const summaries: RunSummary[] = [];
+      let rows: SqlRow[];
+      do {
+        const idLimit = summaries[summaries.length - 1]?.id ?? Number.MAX_SAFE_INTEGER;
+        rows = await transaction.execute(
+          `SELECT ${SUMMARY_COLUMNS} FROM runs WHERE ${condition} AND id < ?
+           ORDER BY id DESC LIMIT ?`,
+          [idLimit, RUNS_PER_PAGE],
+        );
+        summaries.push(...rows.map(parseRunSummary));
+      } while (rows.length === RUNS_PER_PAGE);
+      const activeIds = [...this.activeWriters].map((writer) => writer.runId);
+      return summaries.filter(({ id }) => !activeIds.includes(id));
+    });
   }
 
   /** Stores `run`, as it is at the call, as a new saved run. Resolves to its id. */

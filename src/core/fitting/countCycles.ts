@@ -1,4 +1,4 @@
-import FFT from 'fft.js';
+import { getTransformSize, transformReal } from '../signal/transform';
 import { forEachSlice } from './slices';
 import type { Points, Sliced } from './types';
 
@@ -9,7 +9,7 @@ const FILLED_FRACTION = 0.5;
 
 /** Estimates the cycles within the x range from the spectrum's peak. x may be unevenly spaced. */
 export function* countCycles({ x, y, minX, maxX, meanY }: Points): Sliced<number> {
-  const size = Math.min(MAX_TRANSFORM_SIZE, 2 ** Math.ceil(Math.log2(4 * x.length)));
+  const size = Math.min(MAX_TRANSFORM_SIZE, getTransformSize(4 * x.length));
   const cells = new Float64Array(size);
   const cellsPerX = (size * FILLED_FRACTION) / (maxX - minX);
   yield* forEachSlice(x.length, (startIndex, endIndex) => {
@@ -18,10 +18,7 @@ export function* countCycles({ x, y, minX, maxX, meanY }: Points): Sliced<number
     }
   });
 
-  const transform = new FFT(size);
-  yield;
-  const spectrum = new Float64Array(2 * size);
-  transform.realTransform(spectrum, cells);
+  const spectrum = transformReal(cells, size);
   yield;
 
   const nyquistBin = Math.min(size, (x.length - 1) / FILLED_FRACTION) / 2;

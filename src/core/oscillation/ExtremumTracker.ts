@@ -14,28 +14,55 @@ const TOLERANCE_PER_SCATTER = 4;
 const MIN_VARIANCE_SHARE = 0.05;
 /** A rejected extremum adds 1 to the penalty, and an accepted one subtracts 0.5. */
 const MAX_PENALTY = 4;
+/** After a rejection, this many extrema in a row must match before any of them counts. */
+const CONFIRMATION_COUNT = 3;
 /** Bounds the work per call for audio frequencies. */
 const MAX_STEP_COUNT = 200;
+const MAX_SCATTER = MAX_TOLERANCE / TOLERANCE_PER_SCATTER;
+const CALIBRATION_STEP_COUNT = 6;
+const SCATTER_PER_MEDIAN_ERROR = 1.5;
 
 /** Follows an oscillation in half periods for as long as its phase and amplitude stay predictable. */
 export class ExtremumTracker {
   periodSeconds: number;
-  /** Whether the latest extremum was rejected. */
+  axis: Vector;
+  /** Whether an extremum was rejected, and the oscillation has not been confirmed since. */
   isDisturbed = false;
   private index: number;
   private time: number;
-  private axis: Vector;
   private logAmplitude: number;
   private logAmplitudeStep = 0;
-  private meanSquareError = (MAX_TOLERANCE / TOLERANCE_PER_SCATTER) ** 2;
+  private meanSquareError: number;
   private penalty = 0;
+  private unconfirmed: Extremum[] = [];
+
+  /**
+   * Returns the usual prediction error around `start`. A tracker that begins with it rejects a
+   * nearby disturbance, which it would otherwise take for the usual scatter.
+   */
+  static calibrateScatter(samples: Samples, start: Extremum, periodSeconds: number): number {
+    const errors: number[] = [];
+    for (const direction of [1, -1] as const) {
+      const tracker = new ExtremumTracker(start, periodSeconds, direction, MAX_SCATTER);
+      for (let count = 0; count < CALIBRATION_STEP_COUNT && tracker.canStep(samples, 0); count++) {
+        const extremum = measureExtremum(samples, tracker.predict());
+        if (!extremum) continue;
+        errors.push(tracker.getError(extremum));
+        tracker.correct(extremum);
+      }
+    }
+    const medianError = errors.sort((a, b) => a - b)[errors.length >> 1] ?? Infinity;
+    return Math.min(MAX_SCATTER, SCATTER_PER_MEDIAN_ERROR * medianError);
+  }
 
   /** `direction` is 1 to go forward in time from `start`, and −1 to go backward. */
   constructor(
     start: Extremum,
     periodSeconds: number,
     private readonly direction: 1 | -1,
+    scatter: number,
   ) {
+    this.meanSquareError = scatter ** 2;
     this.periodSeconds = periodSeconds;
     this.index = start.index;
     this.time = start.time;
@@ -52,18 +79,32 @@ export class ExtremumTracker {
    * `overhangSeconds` beyond the samples.
    */
   advance(samples: Samples, overhangSeconds = 0): Extremum[] {
-    const { direction } = this;
-    const edgeTime = samples.times[direction > 0 ? samples.times.length - 1 : 0];
     const extrema: Extremum[] = [];
-    for (let count = 0; count < MAX_STEP_COUNT && !this.isLost; count++) {
-      if (direction * (edgeTime - this.time) + overhangSeconds < this.periodSeconds) break;
+    for (let count = 0; count < MAX_STEP_COUNT && this.canStep(samples, overhangSeconds); count++) {
       const extremum = measureExtremum(samples, this.predict());
-      const isAccepted = extremum !== null && this.correct(extremum);
-      if (isAccepted) extrema.push(extremum);
-      this.isDisturbed = !isAccepted;
-      this.penalty = isAccepted ? Math.max(0, this.penalty - 0.5) : this.penalty + 1;
+      if (extremum && this.correct(extremum)) {
+        this.penalty = Math.max(0, this.penalty - 0.5);
+        this.unconfirmed.push(extremum);
+        if (this.unconfirmed.length >= CONFIRMATION_COUNT) this.isDisturbed = false;
+        if (!this.isDisturbed) extrema.push(...this.unconfirmed.splice(0));
+      } else {
+        this.penalty += 1;
+        this.unconfirmed = [];
+        this.isDisturbed = true;
+      }
     }
     return extrema;
+  }
+
+  private canStep({ times }: Samples, overhangSeconds: number): boolean {
+    const edgeTime = times[this.direction > 0 ? times.length - 1 : 0];
+    const remainingSeconds = this.direction * (edgeTime - this.time) + overhangSeconds;
+    return !this.isLost && remainingSeconds >= this.periodSeconds;
+  }
+
+  private getError({ time, amplitude }: Extremum): number {
+    const phaseError = (2 * Math.PI * (time - this.time)) / this.periodSeconds;
+    return Math.hypot(phaseError, Math.log(amplitude) - this.logAmplitude);
   }
 
   private predict(): ExpectedExtremum {
@@ -76,13 +117,13 @@ export class ExtremumTracker {
 
   /** Updates the state if `extremum` matches the prediction, and returns whether it does. */
   private correct(extremum: Extremum): boolean {
-    const timeError = extremum.time - this.time;
-    const amplitudeError = Math.log(extremum.amplitude) - this.logAmplitude;
-    const error = Math.hypot((2 * Math.PI * timeError) / this.periodSeconds, amplitudeError);
+    const error = this.getError(extremum);
     const scatterTolerance = TOLERANCE_PER_SCATTER * Math.sqrt(this.meanSquareError);
     const tolerance = Math.min(MAX_TOLERANCE, Math.max(MIN_TOLERANCE, scatterTolerance));
     if (!(error <= tolerance && extremum.varianceShare >= MIN_VARIANCE_SHARE)) return false;
 
+    const timeError = extremum.time - this.time;
+    const amplitudeError = Math.log(extremum.amplitude) - this.logAmplitude;
     this.time += VALUE_GAIN * timeError;
     this.periodSeconds += 2 * this.direction * SLOPE_GAIN * timeError;
     this.logAmplitude += VALUE_GAIN * amplitudeError;

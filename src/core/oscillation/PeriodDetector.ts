@@ -1,4 +1,5 @@
-import FFT from 'fft.js';
+import { findMaxIndex, interpolatePeak } from '../signal/peaks';
+import { transformReal } from '../signal/transform';
 import { findPrincipalAxis, type Samples, type Vector } from './axes';
 import { resampleAxes } from './resampleAxes';
 
@@ -23,43 +24,40 @@ const MIN_CORRELATION = 0.4;
 const MIN_SIGNIFICANCE = 5;
 /** The first peak counts if it reaches this fraction of the highest one. */
 const MIN_RELATIVE_PEAK = 0.9;
-/** A fundamental with less than this fraction of a harmonic's power is a beat of two modes. */
-const MIN_FUNDAMENTAL_POWER = 0.1;
+/** A fundamental with less than this fraction of a harmonic's power is only a common multiple. */
+const MIN_FUNDAMENTAL_POWER = 0.05;
 
 /** Finds the first significant peak of the normalized autocorrelation along a principal axis. */
 export class PeriodDetector {
-  private readonly transform = new FFT(TRANSFORM_SIZE);
   private readonly axisCells = [0, 1, 2].map(() => new Float64Array(CELL_COUNT));
-  /** The projection on the axis, followed by zero padding. */
-  private readonly signal = new Float64Array(TRANSFORM_SIZE);
-  private readonly spectrum = new Float64Array(2 * TRANSFORM_SIZE);
+  /** The projection on the axis. */
+  private readonly signal = new Float64Array(CELL_COUNT);
   private readonly power = new Float64Array(TRANSFORM_SIZE);
   private readonly correlation = new Float64Array(MAX_LAG + 1);
 
-  detect(samples: Samples, axisRank: number): Detection | null {
+  /** Returns the fundamental, then its strongest harmonic if that is another frequency. */
+  detect(samples: Samples, axisRank: number): Detection[] {
     const { times } = samples;
-    if (times.length < MIN_SAMPLE_COUNT) return null;
+    if (times.length < MIN_SAMPLE_COUNT) return [];
     resampleAxes(samples, this.axisCells);
     const axis = findPrincipalAxis(this.axisCells, axisRank);
     this.computeCorrelation(this.projectOnAxis(axis));
 
     const peakLag = findFirstSignificantPeak(this.correlation);
-    if (peakLag === undefined) return null;
+    if (peakLag === undefined) return [];
     const strength = Math.atanh(Math.min(this.correlation[peakLag], 1 - 1e-9));
     const pairCount = Math.min(times.length, CELL_COUNT) * (1 - peakLag / CELL_COUNT);
-    if (strength * Math.sqrt(pairCount) < MIN_SIGNIFICANCE) return null;
+    if (strength * Math.sqrt(pairCount) < MIN_SIGNIFICANCE) return [];
 
-    const repeatLag = interpolatePeak(this.correlation, peakLag);
-    const periodCells = repeatLag / this.findHarmonicNumber(repeatLag);
-    const cellsPerSample = Math.max(1, CELL_COUNT / times.length);
-    if (periodCells < MIN_SAMPLES_PER_PERIOD * cellsPerSample) return null;
+    const [left, center, right] = this.correlation.subarray(peakLag - 1, peakLag + 2);
+    const repeatLag = peakLag + interpolatePeak(left, center, right).offset;
+    const minPeriodCells = MIN_SAMPLES_PER_PERIOD * Math.max(1, CELL_COUNT / times.length);
     const cellSeconds = (times[times.length - 1] - times[0]) / CELL_COUNT;
-    return {
-      periodSeconds: periodCells * cellSeconds,
-      axis,
-      centerTime: times[0] + this.findRepetitionCenter(peakLag) * cellSeconds,
-      strength,
-    };
+    const centerTime = times[0] + this.findRepetitionCenter(peakLag) * cellSeconds;
+    return this.findHarmonicNumbers(repeatLag)
+      .map((harmonicNumber) => repeatLag / harmonicNumber)
+      .filter((periodCells) => periodCells >= minPeriodCells)
+      .map((cells) => ({ periodSeconds: cells * cellSeconds, axis, centerTime, strength }));
   }
 
   /** Fills `signal` and returns its sum of squares. */
@@ -77,8 +75,8 @@ export class PeriodDetector {
 
   /** Normalizes each lag by the energies of both overlapping parts, so that damping cancels. */
   private computeCorrelation(energy: number): void {
-    const { transform, signal, spectrum, power, correlation } = this;
-    transform.realTransform(spectrum, signal);
+    const { signal, power, correlation } = this;
+    const spectrum = transformReal(signal, TRANSFORM_SIZE);
     for (let bin = 0; bin <= CELL_COUNT; bin++) {
       const real = spectrum[2 * bin];
       const imaginary = spectrum[2 * bin + 1];
@@ -86,29 +84,27 @@ export class PeriodDetector {
         real * real + imaginary * imaginary;
     }
     // `power` is real and even, so its forward transform equals its inverse.
-    transform.realTransform(spectrum, power);
+    const sums = transformReal(power, TRANSFORM_SIZE);
 
     const minEnergy = 1e-6 * energy;
     let headEnergy = energy + minEnergy;
     let tailEnergy = energy + minEnergy;
     for (let lag = 0; lag <= MAX_LAG; lag++) {
-      correlation[lag] = spectrum[2 * lag] / (TRANSFORM_SIZE * Math.sqrt(headEnergy * tailEnergy));
+      correlation[lag] = sums[2 * lag] / (TRANSFORM_SIZE * Math.sqrt(headEnergy * tailEnergy));
       const last = signal[CELL_COUNT - 1 - lag];
       headEnergy -= last * last;
       tailEnergy -= signal[lag] * signal[lag];
     }
   }
 
-  /** Returns how many periods of the oscillation `repeatLag` spans: usually 1. */
-  private findHarmonicNumber(repeatLag: number): number {
+  /** Returns how many periods of each oscillation `repeatLag` spans: usually just 1. */
+  private findHarmonicNumbers(repeatLag: number): number[] {
     const { power } = this;
     const fundamentalBin = Math.round(TRANSFORM_SIZE / repeatLag);
-    let strongestBin = fundamentalBin;
-    for (let bin = fundamentalBin + 1; bin < CELL_COUNT; bin++) {
-      if (power[bin] > power[strongestBin]) strongestBin = bin;
-    }
-    if (power[fundamentalBin] >= MIN_FUNDAMENTAL_POWER * power[strongestBin]) return 1;
-    return Math.round((strongestBin * repeatLag) / TRANSFORM_SIZE);
+    const strongestBin = findMaxIndex(power, fundamentalBin, CELL_COUNT);
+    const strongest = Math.round((strongestBin * repeatLag) / TRANSFORM_SIZE);
+    const hasFundamental = power[fundamentalBin] >= MIN_FUNDAMENTAL_POWER * power[strongestBin];
+    return hasFundamental && strongest > 1 ? [1, strongest] : [strongest];
   }
 
   private findRepetitionCenter(lag: number): number {
@@ -137,9 +133,4 @@ function findFirstSignificantPeak(correlation: Float64Array): number | undefined
   const highest = Math.max(...candidates.map((lag) => correlation[lag]));
   const minCorrelation = Math.max(MIN_CORRELATION, MIN_RELATIVE_PEAK * highest);
   return candidates.find((lag) => correlation[lag] >= minCorrelation);
-}
-
-function interpolatePeak(values: Float64Array, index: number): number {
-  const [before, peak, after] = values.subarray(index - 1, index + 2);
-  return index + (after - before) / (2 * (2 * peak - before - after));
 }

@@ -9,6 +9,8 @@ export interface PeriodEstimate {
    * correction in amplitude² therefore stays right while the oscillation decays.
    */
   amplitude: number;
+  /** The amplitude falls as exp(−`dampingRate`·t). */
+  dampingRate: number;
   cycleCount: number;
   /** Duration weighted by √amplitude, so that a faint hum cannot outlast the oscillation. */
   weightedDuration: number;
@@ -25,6 +27,7 @@ export class PhaseRegression {
   private readonly timeFit = new LeastSquares(2);
   /** Fits the running sum of amplitude² in the same way; its slope is the mean amplitude². */
   private readonly energyFit = new LeastSquares(2);
+  private readonly logAmplitudeFit = new LeastSquares(2);
   private energy = 0;
   private rootAmplitudeSum = 0;
   /** Fits a constant to the intervals between extrema, for the Durbin-Watson statistic. */
@@ -42,6 +45,7 @@ export class PhaseRegression {
     }
     this.timeFit.addRow([index, 1], time, weight);
     this.energyFit.addRow([index, 1], this.energy, weight);
+    this.logAmplitudeFit.addRow([index, 1], Math.log(amplitude), weight);
     this.rootAmplitudeSum += Math.sqrt(amplitude);
     this.previous = extremum;
   }
@@ -50,7 +54,8 @@ export class PhaseRegression {
     const count = this.timeFit.rowCount;
     const timeLine = this.timeFit.solve();
     const energyLine = this.energyFit.solve();
-    if (count < MIN_EXTREMUM_COUNT || !timeLine || !energyLine) return null;
+    const logAmplitudeLine = this.logAmplitudeFit.solve();
+    if (count < MIN_EXTREMUM_COUNT || !timeLine || !energyLine || !logAmplitudeLine) return null;
 
     const periodSeconds = 2 * timeLine.coefficients[0];
     const scatter = 2 * getStandardErrors(timeLine)[0] * Math.sqrt(this.getVarianceFactor());
@@ -58,6 +63,7 @@ export class PhaseRegression {
       periodSeconds,
       uncertaintySeconds: Math.hypot(scatter, CLOCK_UNCERTAINTY * periodSeconds),
       amplitude: Math.sqrt(energyLine.coefficients[0]),
+      dampingRate: (-2 * logAmplitudeLine.coefficients[0]) / periodSeconds,
       cycleCount: Math.floor((count + 1) / 2),
       weightedDuration: (this.rootAmplitudeSum * periodSeconds) / 2,
     };

@@ -1,3 +1,4 @@
+import type { Random } from '../../Random';
 import { sampleSensor, type SensorModel } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
 import { createTrajectory } from './createTrajectory';
@@ -48,6 +49,16 @@ export function simulatePendulum(options: PendulumOptions): Scene['signals'] {
   const held = { rest: { x: 0, y: 0, z: 0 }, handAmplitude: 0.3 };
   const { sensor = { noise: 0.01, bias: 0.005 } } = options;
   return { gyroscope: sampleSensor(applyHandling(getAngularVelocity, options, held), sensor) };
+}
+
+/** Draws a classroom pendulum: 0.25 to 1.5 m, 5° to 30°, with the phone in any orientation. */
+export function drawPendulumOptions(random: Random): PendulumOptions {
+  const drawAngle = (): number => random.getUniform(0, 2 * Math.PI);
+  return {
+    lengthMeters: random.getUniform(0.25, 1.5),
+    amplitudeDegrees: random.getUniform(5, 30),
+    orientation: [drawAngle(), drawAngle(), drawAngle()],
+  };
 }
 
 function toRadians(degrees: number): number {

@@ -10,6 +10,7 @@ import type { OperationDescriptor } from '../types';
 
 export const PERIODICITY_STATUS = { none: 0, fewCycles: 1, steady: 2, irregular: 3, ended: 4 };
 
+const MAX_SECONDS = 3600;
 const MIN_STEADY_CYCLE_COUNT = 5;
 const MAX_STEADY_RELATIVE_UNCERTAINTY = 0.005;
 /** The `window` mode starts afresh each time, so it runs only this often per window length. */
@@ -21,6 +22,7 @@ const OUTPUT_PORTS = [
   { name: 'Amplitude', unit: '{0}' },
   { name: 'Status' },
   { name: 'Cycles' },
+  { name: 'Damping', unit: '1/s' },
 ];
 
 export const periodicity: OperationDescriptor = {
@@ -32,7 +34,8 @@ export const periodicity: OperationDescriptor = {
     'Takes the first significant peak of the mean-free, normalised autocorrelation along the ' +
     'dominant axis, and refines it by regression on the phase of every undisturbed cycle. It ' +
     'answers from two clean periods on, and yields NaN for noise. The uncertainty is one standard ' +
-    'deviation; the amplitude is that of the fundamental. Status: 0 no oscillation, 1 fewer than ' +
+    'deviation; the amplitude is that of the fundamental, and falls as exp(−damping · t). ' +
+    'Status: 0 no oscillation, 1 fewer than ' +
     `${MIN_STEADY_CYCLE_COUNT} cycles, 2 steady, 3 irregular (uncertain by more than ` +
     `${100 * MAX_STEADY_RELATIVE_UNCERTAINTY} %), 4 steady but ended. The window holds at most ` +
     `${MAX_WINDOW_SAMPLE_COUNT} samples. \`longestStableSegment\` follows an oscillation beyond the ` +
@@ -62,12 +65,38 @@ export const periodicity: OperationDescriptor = {
       type: 'number',
       defaultValue: 10,
       min: 0.01,
-      max: 3600,
+      max: MAX_SECONDS,
+      unit: 's',
+    },
+    {
+      key: 'minPeriodSeconds',
+      name: 'Shortest period',
+      help: 'Faster vibrations are ignored.',
+      type: 'number',
+      defaultValue: 0,
+      min: 0,
+      max: MAX_SECONDS,
+      unit: 's',
+    },
+    {
+      key: 'maxPeriodSeconds',
+      name: 'Longest period',
+      help: 'Slower motions are ignored.',
+      type: 'number',
+      defaultValue: MAX_SECONDS,
+      min: 0,
+      max: MAX_SECONDS,
       unit: 's',
     },
   ],
   plan({ params }) {
     const windowSeconds = params.getNumber('windowSeconds');
+    const minPeriodSeconds = params.getNumber('minPeriodSeconds');
+    const maxPeriodSeconds = params.getNumber('maxPeriodSeconds');
+    if (minPeriodSeconds >= maxPeriodSeconds) {
+      return { mode: 'error', message: 'The longest period must be above the shortest period.' };
+    }
+    const options = { windowSeconds, minPeriodSeconds, maxPeriodSeconds };
     const isWindowMode = params.getString('mode') === 'window';
     return planWindow({
       outputs: OUTPUT_PORTS.map(() => ({ kind: 'stream' })),
@@ -76,7 +105,7 @@ export const periodicity: OperationDescriptor = {
       hopSeconds: isWindowMode ? Math.min(1, windowSeconds / EVALUATIONS_PER_WINDOW) : 0,
       createAnalyzer: () =>
         createAnalyzer(() =>
-          isWindowMode ? new WindowSearch() : new LongestSegmentSearch(windowSeconds),
+          isWindowMode ? new WindowSearch(options) : new LongestSegmentSearch(options),
         ),
     });
   },
@@ -92,11 +121,12 @@ function createAnalyzer(createSearch: () => SegmentSearch): WindowAnalyzer {
   };
 }
 
-function toOutputs(segment: StableSegment | null): number[] {
-  if (!segment?.estimate) return [NaN, NaN, NaN, PERIODICITY_STATUS.none, 0];
-  const { periodSeconds, uncertaintySeconds, amplitude, cycleCount } = segment.estimate;
+function toOutputs(segment: StableSegment | undefined): number[] {
+  if (!segment?.estimate) return [NaN, NaN, NaN, PERIODICITY_STATUS.none, 0, NaN];
+  const { periodSeconds, uncertaintySeconds, amplitude, cycleCount, dampingRate } =
+    segment.estimate;
   const status = getStatus(cycleCount, uncertaintySeconds / periodSeconds, segment.hasEnded);
-  return [periodSeconds, uncertaintySeconds, amplitude, status, cycleCount];
+  return [periodSeconds, uncertaintySeconds, amplitude, status, cycleCount, dampingRate];
 }
 
 function getStatus(cycleCount: number, relativeUncertainty: number, hasEnded: boolean): number {

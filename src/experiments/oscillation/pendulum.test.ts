@@ -1,0 +1,140 @@
+import { Random } from '@dev/simulation/Random';
+import { runScene } from '@dev/simulation/runScene';
+import { GRAVITY } from '@dev/simulation/scenes/oscillation/handling';
+import {
+  drawPendulumOptions,
+  simulatePendulum,
+} from '@dev/simulation/scenes/oscillation/simulatePendulum';
+import { getStatus } from '@/core/display/readouts';
+import { pendulum } from './pendulum';
+
+const SWING = { lengthMeters: 0.8, amplitudeDegrees: 15, orientation: [1, 2, 3] };
+const [, STATUS_ELEMENT] = pendulum.views[0].elements;
+
+const createScene = (options) => ({ signals: simulatePendulum({ ...SWING, ...options }) });
+
+function recordSwing(options, durationSeconds = 15, parameters = {}) {
+  return runScene(pendulum, {
+    scene: createScene(options),
+    durationSeconds,
+    seed: options.seed,
+    parameters: { lengthMeters: options.lengthMeters ?? SWING.lengthMeters, ...parameters },
+  });
+}
+
+const getRelativeError = (run) => Math.abs(run.getLastValue('gravity') / GRAVITY - 1);
+const getStatusText = (run) => getStatus(STATUS_ELEMENT, run.session.run).text;
+
+describe('swings of 0.25 to 1.5 m and 5° to 30° in any orientation', () => {
+  const errors = [];
+  beforeAll(async () => {
+    const random = new Random(7);
+    for (let seed = 0; seed < 31; seed++) {
+      errors.push(getRelativeError(await recordSwing({ ...drawPendulumOptions(random), seed })));
+    }
+  });
+
+  it('gives g within 0.1 %', () => {
+    expect(Math.max(...errors)).toBeLessThan(0.001);
+  });
+
+  it('has a median error of at most 0.03 %', () => {
+    expect([...errors].sort((a, b) => a - b)[15]).toBeLessThanOrEqual(0.0003);
+  });
+});
+
+it('measures the amplitude of the swing', async () => {
+  const run = await recordSwing({ amplitudeDegrees: 20, dampingRate: 0 }, 6);
+
+  expect(run.getLastValue('amplitudeDegrees')).toBeCloseTo(19.8, 0);
+});
+
+it('corrects for an amplitude that decays from 50° to 5°', async () => {
+  const run = await recordSwing({ amplitudeDegrees: 50, dampingRate: 0.05 }, 40);
+
+  expect(getRelativeError(run)).toBeLessThan(0.002);
+});
+
+it('gives 4π²L/T² with the amplitude correction off', async () => {
+  const run = await recordSwing({ amplitudeDegrees: 30 }, 8, { amplitudeCorrection: 0 });
+
+  const expected = (4 * Math.PI ** 2 * 0.8) / run.getLastValue('periodSeconds') ** 2;
+  expect(run.getLastValue('gravity')).toBeCloseTo(expected, 9);
+});
+
+it('corrects g when L is corrected after the swing', async () => {
+  const run = await recordSwing({}, 15, { lengthMeters: 0.5 });
+
+  run.session.setParameter('lengthMeters', 0.8);
+  await run.clock.advance(1);
+
+  expect(getRelativeError(run)).toBeLessThan(0.001);
+});
+
+it.each([1, 2, 3, 4, 5])('ignores the hand before and after the swing (seed %d)', async (seed) => {
+  const handling = { releaseSeconds: 2 + seed / 3, catchSeconds: 20 + seed / 2, wobbleRate: 1 };
+
+  expect(getRelativeError(await recordSwing({ ...handling, seed }, 45))).toBeLessThan(0.002);
+});
+
+it.each([
+  { amplitudeDegrees: 80, periodSeconds: 20 },
+  { amplitudeDegrees: 15, periodSeconds: 4.3 },
+  { amplitudeDegrees: 3, periodSeconds: 0.7 },
+])('follows the swing while the phone twists by %j', async (twist) => {
+  expect(getRelativeError(await recordSwing({ twist }, 25))).toBeLessThan(0.002);
+});
+
+it('measures a new swing after a pause on its own', async () => {
+  const run = await recordSwing({}, 20);
+  run.simulator.chooseScene = () => createScene({ lengthMeters: 0.4 });
+  run.session.setParameter('lengthMeters', 0.4);
+
+  await run.session.play();
+  await run.clock.advance(10);
+
+  expect(getRelativeError(run)).toBeLessThan(0.001);
+});
+
+it('gives no number for a phone at rest', async () => {
+  const run = await recordSwing({ amplitudeDegrees: 0 }, 30);
+
+  expect(run.getValues('gravity').filter(Number.isFinite)).toEqual([]);
+});
+
+it.each([
+  // The phone's size alone: 0.15² / (12 · 0.8²).
+  [0, 0.00293],
+  [0.02, Math.hypot(0.00293, 0.02 / 0.8)],
+])('combines the size of the phone with an uncertainty of L of %d m', async (meters, expected) => {
+  const run = await recordSwing({}, 15, { lengthUncertaintyMeters: meters });
+
+  expect(run.getLastValue('gravityUncertainty') / GRAVITY).toBeCloseTo(expected, 3);
+});
+
+it.each([
+  ['Waiting', {}, 2, {}],
+  ['Too few swings', {}, 6, {}],
+  ['Steady swing', {}, 12, {}],
+  ['Swing ended', { catchSeconds: 12 }, 22, {}],
+  ['Check L', {}, 12, { lengthMeters: 0.5 }],
+  ['String too short', { lengthMeters: 0.15 }, 8, {}],
+])('shows the status "%s"', async (expected, options, durationSeconds, parameters) => {
+  expect(getStatusText(await recordSwing(options, durationSeconds, parameters))).toBe(expected);
+});
+
+it('fits g to a series of trials whose lengths are all 3 cm too short', async () => {
+  const { session, simulator, clock, getLastValue } = await recordSwing({}, 0.5);
+
+  for (const lengthMeters of [0.4, 0.7, 1.1]) {
+    await session.clear();
+    simulator.chooseScene = () => createScene({ lengthMeters });
+    session.setParameter('lengthMeters', lengthMeters - 0.03);
+    await session.play();
+    await clock.advance(12);
+    session.pause();
+    session.pressButton(['trialLengthMeters']);
+  }
+
+  expect(getLastValue('fittedGravity')).toBeCloseTo(GRAVITY, 2);
+});

@@ -4,9 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { RunData } from '@/core/buffers/RunData';
 import { formatDuration } from '@/core/display/formatNumber';
-import type { RunSource } from '@/core/session/RunSource';
+import { createReadOnlySource } from '@/core/session/RunSource';
 import type { StoredRun } from '@/storage/runs/readRun';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
@@ -17,6 +16,10 @@ import { RADIUS, SPACING, usePalette } from '@/ui/theme';
 import { ToolbarButton } from '@/ui/ToolbarButton';
 import { ExportAction } from '../export/ExportAction';
 import { InfoButton } from '../guide/InfoButton';
+import { RangeAnalysisContext } from '../reanalysis/RangeAnalysisContext';
+import { ReanalysisPanel } from '../reanalysis/ReanalysisPanel';
+import { ReanalyzeAction } from '../reanalysis/ReanalyzeAction';
+import { useReanalysis } from '../reanalysis/useReanalysis';
 import { Toolbar } from '../run/Toolbar';
 import { ViewTabs } from '../views/ViewTabs';
 import { addTableView } from './addTableView';
@@ -28,33 +31,39 @@ export function SavedRunView({ storedRun }: { storedRun: StoredRun }): ReactElem
   const { run, hasGaps } = storedRun;
   const [summary, setSummary] = useState(storedRun.summary);
   const [openSheet, setOpenSheet] = useState<'rename' | 'delete' | null>(null);
-  const source = useMemo(() => createReadOnlySource(run), [run]);
+  const savedSource = useMemo(() => createReadOnlySource(run), [run]);
   const sourceWithTables = useMemo(() => createReadOnlySource(addTableView(run)), [run]);
+  const reanalysis = useReanalysis(savedSource);
+  const { source, outcome } = reanalysis;
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Screen>
       <Toolbar title={summary.name} trailing={<InfoButton source={source} />}>
-        <DurationPill seconds={run.durationSeconds} />
+        <DurationPill seconds={source.run.durationSeconds} />
+        <ReanalyzeAction reanalysis={reanalysis} />
         <ToolbarButton label="Rename" icon={Pencil} onPress={() => setOpenSheet('rename')} />
         <ToolbarButton label="Delete" icon={Trash} onPress={() => setOpenSheet('delete')} />
         <ExportAction source={source} runName={summary.name} />
       </Toolbar>
-      <ViewTabs source={sourceWithTables}>
-        {hasGaps && (
-          <Banner
-            icon={TriangleAlert}
-            title="Some values are damaged"
-            message="They could not be read and are left empty. All the others are as you saved them."
-          />
-        )}
-        <Card style={styles.details}>
-          <Text variant="caption" tone="secondaryText">
-            {run.experiment.title} · {formatRunDate(summary.startedAt)}
-          </Text>
-          {summary.note !== '' && <Text selectable>{summary.note}</Text>}
-        </Card>
-      </ViewTabs>
+      <RangeAnalysisContext value={reanalysis.analyzeRange}>
+        <ViewTabs key={outcome?.range.join()} source={outcome ? source : sourceWithTables}>
+          <ReanalysisPanel reanalysis={reanalysis} summary={summary} />
+          {hasGaps && (
+            <Banner
+              icon={TriangleAlert}
+              title="Some values are damaged"
+              message="They could not be read and are left empty. All the others are as you saved them."
+            />
+          )}
+          <Card style={styles.details}>
+            <Text variant="caption" tone="secondaryText">
+              {run.experiment.title} · {formatRunDate(summary.startedAt)}
+            </Text>
+            {summary.note !== '' && <Text selectable>{summary.note}</Text>}
+          </Card>
+        </ViewTabs>
+      </RangeAnalysisContext>
       {openSheet === 'rename' && (
         <RenameRunSheet summary={summary} onRenamed={setSummary} onClose={closeSheet} />
       )}
@@ -63,10 +72,6 @@ export function SavedRunView({ storedRun }: { storedRun: StoredRun }): ReactElem
       )}
     </Screen>
   );
-}
-
-function createReadOnlySource(run: RunData): RunSource {
-  return { run, controls: null, subscribe: () => () => {} };
 }
 
 /** Takes the place of the Play button. */

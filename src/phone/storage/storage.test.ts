@@ -1,34 +1,31 @@
 import { Platform } from 'react-native';
 import { StorageFullError } from '@/services/storage';
+import { createStorageServices } from '.';
 
-const BASE_PATH = Platform.select({
+const mockBasePath = Platform.select({
   ios: '/var/mobile/Containers/Data/Application/1234/Library',
   android: '/data/user/0/app.physicslab/databases',
 });
-
-// Jest would resolve the package's Node build instead of the one for phones.
-jest.mock('@op-engineering/op-sqlite', () =>
-  jest.requireActual('../../../node_modules/@op-engineering/op-sqlite/src/functions'),
-);
-
+const mockNativeDatabase = { execute: jest.fn(), close: jest.fn(), executeSync: jest.fn() };
 const mockExcludeFromBackup = jest.fn();
+
+// Runs op-sqlite's JavaScript for phones on a fake JSI object. Jest would resolve its Node build.
+jest.mock('@op-engineering/op-sqlite', () => {
+  global.__OPSQLiteProxy = {
+    open: ({ name, location }) => ({
+      ...mockNativeDatabase,
+      getDbPath: () => `${mockBasePath}/${location}/${name}`,
+    }),
+  };
+  return jest.requireActual('../../../node_modules/@op-engineering/op-sqlite/src/functions');
+});
 jest.mock('../../../modules/physics-lab-device', () => ({
   excludeFromBackup: (path) => mockExcludeFromBackup(path),
 }));
 
-/** Stands in for op-sqlite's JSI object, so that the library's own JavaScript runs. */
-const nativeDatabase = { execute: jest.fn(), close: jest.fn(), executeSync: jest.fn() };
-global.__OPSQLiteProxy = {
-  open: ({ name, location }) => ({
-    ...nativeDatabase,
-    getDbPath: () => `${BASE_PATH}/${location}/${name}`,
-  }),
-};
-const { createStorageServices } = require('.');
-
 function createDatabase({ pageCount = 0 } = {}) {
   jest.resetAllMocks();
-  nativeDatabase.execute.mockImplementation(async (sql) => ({
+  mockNativeDatabase.execute.mockImplementation(async (sql) => ({
     rows: sql === 'PRAGMA page_count' ? [{ page_count: pageCount }] : [],
   }));
   return createStorageServices().database;
@@ -40,7 +37,7 @@ async function createOpenDatabase(options?) {
   return database;
 }
 
-const getStatements = () => nativeDatabase.execute.mock.calls.map(([sql]) => sql);
+const getStatements = () => mockNativeDatabase.execute.mock.calls.map(([sql]) => sql);
 const createSqliteError = (code) => Object.assign(new Error(`[op-sqlite] code ${code}`), { code });
 
 it('turns on WAL, full syncs and foreign keys before the first statement', async () => {
@@ -73,7 +70,7 @@ it('does not write the auto_vacuum mode to an existing file', async () => {
 it('excludes the directory of the database and its WAL from backups', async () => {
   await createOpenDatabase();
 
-  expect(mockExcludeFromBackup.mock.calls).toEqual([[`${BASE_PATH}/database`]]);
+  expect(mockExcludeFromBackup.mock.calls).toEqual([[`${mockBasePath}/database`]]);
 });
 
 it('binds a view, not its whole backing buffer', async () => {
@@ -82,7 +79,7 @@ it('binds a view, not its whole backing buffer', async () => {
 
   await database.execute('INSERT INTO t VALUES (?)', [view]);
 
-  expect(nativeDatabase.execute.mock.lastCall[1][0]).toBe(view);
+  expect(mockNativeDatabase.execute.mock.lastCall[1][0]).toBe(view);
 });
 
 it('commits without blocking the JS thread', async () => {
@@ -91,12 +88,12 @@ it('commits without blocking the JS thread', async () => {
   await database.runTransaction(async () => {});
 
   expect(getStatements().slice(-2)).toEqual(['BEGIN', 'COMMIT']);
-  expect(nativeDatabase.executeSync).not.toHaveBeenCalled();
+  expect(mockNativeDatabase.executeSync).not.toHaveBeenCalled();
 });
 
 it('reports SQLITE_FULL as a StorageFullError', async () => {
   const database = await createOpenDatabase();
-  nativeDatabase.execute.mockRejectedValueOnce(createSqliteError(13));
+  mockNativeDatabase.execute.mockRejectedValueOnce(createSqliteError(13));
 
   await expect(database.execute('INSERT INTO t VALUES (1)')).rejects.toThrow(StorageFullError);
 });
@@ -104,16 +101,16 @@ it('reports SQLITE_FULL as a StorageFullError', async () => {
 it('passes other errors on unchanged', async () => {
   const database = await createOpenDatabase();
   const expected = createSqliteError(11);
-  nativeDatabase.execute.mockRejectedValueOnce(expected);
+  mockNativeDatabase.execute.mockRejectedValueOnce(expected);
 
   await expect(database.execute('SELECT 1')).rejects.toBe(expected);
 });
 
 it('closes a file that is not a database', async () => {
   const database = createDatabase();
-  nativeDatabase.execute.mockRejectedValueOnce(createSqliteError(26));
+  mockNativeDatabase.execute.mockRejectedValueOnce(createSqliteError(26));
 
   await expect(database.execute('SELECT 1')).rejects.toThrow('code 26');
 
-  expect(nativeDatabase.close).toHaveBeenCalledTimes(1);
+  expect(mockNativeDatabase.close).toHaveBeenCalledTimes(1);
 });

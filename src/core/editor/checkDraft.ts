@@ -1,0 +1,73 @@
+import type { ExperimentPlan, ValidationIssue } from '../experiment/plan';
+import { checkExperiment } from '../experiment/validateExperiment';
+import { listBufferIds } from './bufferChoices';
+import { getVisibleNames } from './bufferEdits';
+import type { Draft, DraftPart } from './draft';
+import { findSimilarName } from './formulaText';
+import { listUnknownVariables } from './stepEdits';
+import { listElements } from './viewEdits';
+
+export interface DraftIssue {
+  /** `null` if the issue concerns the experiment as a whole. */
+  part: DraftPart | null;
+  /** In the user's words, for display next to the part. */
+  message: string;
+}
+
+export interface DraftCheck {
+  plan: ExperimentPlan;
+  issues: DraftIssue[];
+}
+
+/** Plans the draft and lists everything that keeps it from being saved, in the order of the tabs. */
+export function checkDraft(draft: Draft): DraftCheck {
+  const { plan, issues: validationIssues } = checkExperiment(draft);
+  const issues = validationIssues.map((issue) => ({
+    part: findPart(draft, issue.path),
+    message: rewordIssue(draft, issue),
+  }));
+  for (const { id, type, label, options } of listElements(draft)) {
+    if (type !== 'info' || label.trim() !== '' || options.length > 0) continue;
+    issues.push({ part: { type: 'element', id }, message: 'Write the text to show.' });
+  }
+  if (listElements(draft).length === 0) {
+    const message = 'Add something to show, such as a graph or a value.';
+    issues.push({ part: { type: 'view', id: draft.views[0].id }, message });
+  }
+  if (draft.title.trim() === '') {
+    issues.push({ part: { type: 'meta' }, message: 'Give the experiment a title.' });
+  }
+  return { plan, issues };
+}
+
+export function getPartMessages(issues: readonly DraftIssue[], { type, id }: DraftPart): string[] {
+  const partIssues = issues.filter(({ part }) => part?.type === type && part.id === id);
+  return [...new Set(partIssues.map(({ message }) => message))];
+}
+
+export function findPart(draft: Draft, path: ValidationIssue['path']): DraftPart | null {
+  const [listName, index, , elementIndex] = path;
+  if (listName === 'audioOutput') return { type: 'audioOutput' };
+  if (typeof index !== 'number') return null;
+  if (listName === 'inputs') return { type: 'input', id: draft.inputs[index].id };
+  if (listName === 'steps') return { type: 'step', id: draft.steps[index].id };
+  if (listName !== 'views' || typeof elementIndex !== 'number') return null;
+  return { type: 'element', id: draft.views[index].elements[elementIndex].id };
+}
+
+/** The message is shown on the part itself, so it does not need the part's number. */
+function rewordIssue(draft: Draft, { path: [listName, index], message }: ValidationIssue): string {
+  const localMessage = message
+    .replace(/^Step \d+: /, '')
+    .replace(/^(Step|Input|Item) \d+( of view \d+| \(.*?\))?/, (_, noun: string) => {
+      return `This ${noun.toLowerCase()}`;
+    });
+  if (listName !== 'steps' || typeof index !== 'number') return localMessage;
+
+  const [unknownName] = listUnknownVariables(draft.steps[index]);
+  if (!localMessage.includes(`"${unknownName}"`)) return localMessage;
+  const names = getVisibleNames(draft);
+  const candidates = listBufferIds(draft, index).map((id) => names.get(id) ?? id);
+  const similarName = findSimilarName(unknownName, candidates);
+  return similarName ? `${localMessage} Did you mean "${similarName}"?` : localMessage;
+}

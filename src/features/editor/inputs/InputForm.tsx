@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { filterByKind, listBufferIds } from '@/core/editor/bufferChoices';
+import {
+  addChannel,
+  CAMERA_QUANTITIES,
+  getChannels,
+  setCameraMeasure,
+  updateInput,
+} from '@/core/editor/inputEdits';
+import { CAMERA_MEASURES, INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import type { InputDefinition } from '@/core/experiment/schema';
+import { Select } from '@/ui/Select';
+import { Text } from '@/ui/Text';
+import { useEditor } from '../EditorContext';
+import { FieldGroup } from '../fields/FieldGroup';
+import { NumberField } from '../fields/NumberField';
+import { OperandField } from '../fields/OperandField';
+import { OutputField } from '../fields/OutputField';
+
+const RATE_LIMITS = { min: 0.01, max: 1000 };
+const CAMERA_REGION = { min: 10, max: 100, defaultValue: 100, unit: '%' };
+
+export function InputForm({ input }: { input: InputDefinition }): ReactElement {
+  const { draft, plan, edit } = useEditor();
+  const { id, kind } = input;
+  return (
+    <>
+      {kind === 'camera' && (
+        <>
+          <Select
+            label="Measure"
+            options={CAMERA_MEASURES.map((value) => ({
+              value,
+              label: CAMERA_QUANTITIES[value].name,
+            }))}
+            value={input.cameraMeasure}
+            onChange={(measure) => edit(setCameraMeasure(draft, id, measure))}
+          />
+          <OperandField
+            label="Central region"
+            operand={input.cameraRegion ?? String(CAMERA_REGION.defaultValue)}
+            bufferIds={filterByKind(listBufferIds(draft), plan, ['parameter'])}
+            constant={CAMERA_REGION}
+            setOperand={(current, cameraRegion) => updateInput(current, id, { cameraRegion })}
+          />
+        </>
+      )}
+      {kind === 'microphone' ? (
+        <Text tone="secondaryText">
+          The microphone records at the phone’s own rate, usually 48 000 values a second.
+        </Text>
+      ) : (
+        <NumberField
+          label="Rate in Hz"
+          caption="Values per second. A phone may deliver fewer."
+          {...RATE_LIMITS}
+          value={input.rateHz || INPUT_KIND_DESCRIPTORS[kind].defaultRateHz}
+          onChange={(rateHz) => edit(updateInput(draft, id, { rateHz }), `${id}:rateHz`)}
+        />
+      )}
+      <FieldGroup title="What to record">
+        {getChannels(input).map(({ key, name }) => (
+          <OutputField
+            key={key}
+            portName={name}
+            bufferId={input.outputs[key] ?? null}
+            addOutput={() => addChannel(draft, id, key)}
+          />
+        ))}
+      </FieldGroup>
+    </>
+  );
+}

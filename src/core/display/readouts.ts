@@ -91,3 +91,8 @@ function formatNote(frequencyHz: number): Readout {
     suffix: `${cents < 0 ? '' : '+'}${formatNumber(cents, 0)} cents`,
   };
 }
+
+/** "Acceleration x" under the title "Acceleration" is "x". */
+export function shortenSeriesName(name: string, title: string): string {
+  return name.startsWith(`${title} `) ? name.slice(title.length + 1) : name;
+}

@@ -2,6 +2,7 @@ import { type DataBuffer, getBufferName } from '../buffers/DataBuffer';
 import { getBuffer, type RunData } from '../buffers/RunData';
 import type { ViewElement } from '../experiment/elementSchema';
 import { formatNumber } from './formatNumber';
+import { shortenSeriesName } from './readouts';
 
 export interface TableColumn {
   name: string;
@@ -26,7 +27,7 @@ export function getTableData(element: ViewElement, run: Pick<RunData, 'buffers'>
       const values = buffer.getValues();
       const startIndex = getStartIndex(buffer);
       return {
-        name: getBufferName(buffer),
+        name: shortenSeriesName(getBufferName(buffer), element.label),
         unit: buffer.definition.unit,
         formatCell(rowIndex) {
           const value: number | undefined = values[rowIndex - startIndex];

@@ -52,6 +52,11 @@ export class RunSession extends EngineController {
     });
   }
 
+  /** Whether Play is still waiting for a permission or for the hardware. */
+  get isStarting(): boolean {
+    return this.acquisition !== null && this.segment === null;
+  }
+
   /** Time until recording begins; 0 outside a countdown. */
   getCountdownSeconds(): number {
     if (this.state.status !== 'countdown' || !this.segment) return 0;
@@ -69,6 +74,7 @@ export class RunSession extends EngineController {
     if (this.acquisition || this.state.status === 'finished') return;
     const acquisition = new Acquisition(this.run, this.services, (problem) => this.pause(problem));
     this.acquisition = acquisition;
+    this.notify();
 
     const problem = await checkRequirements(this.run.experiment, this.services);
     if (this.acquisition !== acquisition) return;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import type { GraphSeries } from '@/core/display/graph/GraphModel';
+import { shortenSeriesName } from '@/core/display/readouts';
 import { getSeriesColor } from '@/ui/palette';
 import { Text } from '@/ui/Text';
 import { SPACING, usePalette } from '@/ui/theme';
@@ -30,11 +31,6 @@ export function Legend({ series, title }: LegendProps): ReactElement | null {
       ))}
     </View>
   );
-}
-
-/** "Acceleration x" under the title "Acceleration" is "x". */
-export function shortenSeriesName(name: string, title: string): string {
-  return name.startsWith(`${title} `) ? name.slice(title.length + 1) : name;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { GraphModel } from '@/core/display/graph/GraphModel';
 import { getTraces } from '@/core/display/graph/traces';
-import { getElementLabel } from '@/core/display/readouts';
+import { getElementLabel, shortenSeriesName } from '@/core/display/readouts';
 import { getFitModel } from '@/core/fitting/models';
 import type { FitModelId } from '@/core/fitting/types';
 import { fitRange } from '@/core/inspector/fitRange';
@@ -17,7 +17,6 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { TextButton } from '@/ui/TextButton';
 import { SPACING } from '@/ui/theme';
-import { shortenSeriesName } from '../graph/Legend';
 import { RangeAnalysisContext } from '../reanalysis/RangeAnalysisContext';
 import type { ElementProps } from '../views/ElementProps';
 import { useElementVersion } from '../views/useElementVersion';

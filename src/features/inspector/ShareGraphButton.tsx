@@ -55,6 +55,8 @@ async function shareGraph(
   fonts: GraphImageFonts,
   files: FileService,
 ): Promise<void> {
+  // Glyph widths would otherwise be rounded to whole points, before the image is scaled up.
+  for (const font of Object.values(fonts)) font.setLinearMetrics(true);
   const size = getGraphImageSize(content);
   const image = await drawAsImage(<GraphImage fonts={fonts} {...content} />, size);
   if (!image) throw new Error(`Skia must create an image of ${size.width} × ${size.height} pixels`);

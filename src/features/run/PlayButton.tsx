@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { formatDuration } from '@/core/display/formatNumber';
 import type { RunSession } from '@/core/session/RunSession';
 import { Button } from '@/ui/Button';
@@ -13,6 +13,7 @@ import { useRunState } from './useRunSession';
 const APPEARANCES = {
   idle: { label: 'Play', icon: Play, background: 'accent', tone: 'onAccent' },
   paused: { label: 'Play', icon: Play, background: 'accent', tone: 'onAccent' },
+  starting: { label: 'Cancel', icon: null, background: 'accent', tone: 'onAccent' },
   countdown: { label: 'Pause', icon: Pause, background: 'danger', tone: 'onAccent' },
   running: { label: 'Pause', icon: Pause, background: 'danger', tone: 'onAccent' },
   finished: { label: 'Finished', icon: Check, background: 'fill', tone: 'text' },
@@ -24,16 +25,21 @@ export function PlayButton({ session }: { session: RunSession }): ReactElement {
   const durationText = useSyncExternalStore(session.subscribe, () =>
     formatDuration(session.run.durationSeconds),
   );
-  const { label, icon: Icon, background, tone } = APPEARANCES[status];
+  const isStarting = useSyncExternalStore(session.subscribe, () => session.isStarting);
+  const { label, icon: Icon, background, tone } = APPEARANCES[isStarting ? 'starting' : status];
   const isFinished = status === 'finished';
   return (
     <Button
       label={label}
-      onPress={() => (label === 'Pause' ? session.pause() : void session.play())}
+      onPress={() => (label === 'Play' ? void session.play() : session.pause())}
       disabled={isFinished}
       style={[styles.button, { backgroundColor: palette[background] }]}
     >
-      <Icon size={18} color={palette[tone]} fill={isFinished ? 'none' : palette[tone]} />
+      {Icon ? (
+        <Icon size={18} color={palette[tone]} fill={isFinished ? 'none' : palette[tone]} />
+      ) : (
+        <ActivityIndicator aria-label="Starting" color={palette[tone]} />
+      )}
       <Text variant="row" tone={tone} isNumeric numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {status === 'idle' ? label : durationText}
       </Text>

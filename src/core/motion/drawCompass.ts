@@ -29,7 +29,8 @@ const MAJOR_BEARINGS = MINOR_BEARINGS.filter((bearing) => bearing % 30 === 0);
 /** Draws a rose that turns under a fixed mark. `headingDegrees` runs clockwise from north. */
 export function drawCompass(headingDegrees: number): Drawing {
   const hasValue = Number.isFinite(headingDegrees);
-  const wholeDegrees = ((Math.round(headingDegrees) % 360) + 360) % 360;
+  const degrees = ((headingDegrees % 360) + 360) % 360;
+  const wholeDegrees = Math.round(degrees) % 360;
   const direction = hasValue ? DIRECTION_NAMES[Math.round(wholeDegrees / 45) % 8] : '';
   const [x, y] = CENTER;
   return {
@@ -39,7 +40,7 @@ export function drawCompass(headingDegrees: number): Drawing {
     shapes: [
       { type: 'path', data: traceEllipse(CENTER, RADIUS), fill: 'fill', opacity: 0.5 },
       { type: 'path', data: traceEllipse(CENTER, 66), fill: 'card' },
-      ...drawRose(hasValue ? -headingDegrees : 0),
+      ...drawRose(hasValue ? -degrees : 0),
       {
         type: 'path',
         data: tracePolygon([x, y - RADIUS + 2], [x - 7, 3], [x + 7, 3]),

@@ -17,6 +17,9 @@ const END_DEGREES = 120;
 const TRACK_WIDTH = 12;
 const MAJOR_TICK_COUNT = 5;
 const MINOR_TICK_COUNT = 40;
+/** The scale's ends stay within this magnitude, and at least `MIN_SPAN` apart. */
+const MAX_LIMIT = 1e9;
+const MIN_SPAN = 1e-6;
 
 export interface GaugeOptions {
   /** The scale grows beyond this range to include the value. Automatic if `min` >= `max`. */
@@ -31,8 +34,11 @@ export function drawGauge(value: number, options: GaugeOptions): Drawing {
   const [min, max] = getDomain(value, options);
   const toDegrees = scaleLinear([min, max], [-END_DEGREES, END_DEGREES]).clamp(true);
   const majorTicks = toDegrees.ticks(MAJOR_TICK_COUNT);
-  const tickDecimals = Math.ceil(-Math.log10(majorTicks[1] - majorTicks[0]) - 1e-9);
-  const text = formatNumber(value, options.decimals);
+  // Ticks are 1, 2 or 5 times a power of ten apart; the factor absorbs rounding errors.
+  const tickDecimals = Math.max(0, Math.ceil(-Math.log10(1.5 * (majorTicks[1] - majorTicks[0]))));
+  // A degree sign belongs next to its number; any other unit goes below.
+  const [suffix, unit] = options.unit === '°' ? ['°', ''] : ['', options.unit];
+  const text = formatNumber(value, options.decimals) + (Number.isFinite(value) ? suffix : '');
 
   const shapes: Shape[] = [
     {
@@ -54,30 +60,30 @@ export function drawGauge(value: number, options: GaugeOptions): Drawing {
       strokeWidth: 1.5,
     },
     ...majorTicks.map((tick) =>
-      createLabel(
-        formatNumber(tick, Math.min(Math.max(0, tickDecimals), 12)),
-        getPolarPoint(CENTER, 78, toDegrees(tick)),
-        { fontSize: 11 },
-      ),
+      createLabel(formatNumber(tick, tickDecimals), getPolarPoint(CENTER, 78, toDegrees(tick)), {
+        fontSize: 11,
+      }),
     ),
     createLabel(text, CENTER, {
       fontSize: Math.min(40, 180 / text.length),
       isBold: true,
       color: Number.isFinite(value) ? 'text' : 'secondaryText',
     }),
-    createLabel(options.unit, [CENTER[0], CENTER[1] + 32], { fontSize: 15 }),
+    createLabel(unit, [CENTER[0], CENTER[1] + 32], { fontSize: 15 }),
   ];
   if (!Number.isFinite(value)) return { width: 300, height: 200, shapes, description: 'no value' };
 
   shapes.push(...drawIndicator(toDegrees(0), toDegrees(value)));
-  return { width: 300, height: 200, shapes, description: `${text} ${options.unit}`.trim() };
+  return { width: 300, height: 200, shapes, description: `${text} ${unit}`.trim() };
 }
 
 function getDomain(value: number, { min, max }: GaugeOptions): number[] {
-  const [start, end] = min < max ? [min, max] : [0, 1];
+  const isRangeUsable = max - min >= MIN_SPAN && min >= -MAX_LIMIT && max <= MAX_LIMIT;
+  const [start, end] = isRangeUsable ? [min, max] : [0, 1];
   if (!Number.isFinite(value) || (value >= start && value <= end)) return [start, end];
+  const limitedValue = Math.min(MAX_LIMIT, Math.max(-MAX_LIMIT, value));
   return scaleLinear()
-    .domain([Math.min(start, value), Math.max(end, value)])
+    .domain([Math.min(start, limitedValue), Math.max(end, limitedValue)])
     .nice(MAJOR_TICK_COUNT)
     .domain();
 }

@@ -50,7 +50,7 @@ export function drawLevel(rightDegrees: number, topDegrees: number, maxDegrees: 
 function drawScale(rangeDegrees: number, isLevel: boolean): Shape[] {
   const createRingLabel = (fraction: number): Shape =>
     createLabel(
-      `${Number((fraction * rangeDegrees).toPrecision(3))}°`,
+      `${fraction * rangeDegrees}°`,
       getPolarPoint(CENTER, fraction * TRAVEL_RADIUS - 12, 135),
       { fontSize: 11 },
     );

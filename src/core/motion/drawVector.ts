@@ -40,7 +40,7 @@ export function drawVector(vector: Vector, { max, unit, decimals }: VectorOption
   if (!Number.isFinite(magnitude)) {
     return { width: 300, height: 250, shapes, description: 'no value' };
   }
-  if (magnitude > 0) shapes.push(...drawArrow(scaleVector(vector, 1 / Math.max(magnitude, max))));
+  if (magnitude > 0) shapes.push(...drawArrow(divideVector(vector, Math.max(magnitude, max))));
   const components = AXES.map(({ name }, i) => `${name} ${formatNumber(vector[i], decimals)}`);
   return {
     width: 300,
@@ -58,8 +58,8 @@ export function projectVector([x, y, z]: Vector): Point {
   return [CENTER[0] + RADIUS * right, CENTER[1] - RADIUS * up];
 }
 
-function scaleVector([x, y, z]: Vector, factor: number): Vector {
-  return [x * factor, y * factor, z * factor];
+function divideVector([x, y, z]: Vector, divisor: number): Vector {
+  return [x / divisor, y / divisor, z / divisor];
 }
 
 function drawSphere(): Shape[] {
@@ -97,7 +97,7 @@ function tracePhoneOutline(z: number): string {
 function drawAxis({ name, direction, color }: (typeof AXES)[number]): Shape[] {
   const tip = projectVector(direction);
   const labelPoint = getPolarPoint(tip, 12, getDirectionDegrees(CENTER, tip));
-  const negativeHalf = traceLine(CENTER, projectVector(scaleVector(direction, -1)));
+  const negativeHalf = traceLine(CENTER, projectVector(divideVector(direction, -1)));
   return [
     { type: 'path', data: negativeHalf, stroke: color, opacity: 0.3 },
     { type: 'path', data: traceLine(CENTER, tip), stroke: color, strokeWidth: 1.5 },

@@ -9,17 +9,29 @@ const findLabel = ({ shapes }, text) => shapes.find((shape) => shape.text === te
 
 /** Returns the center of the last shape, which is a circle. */
 function getMarkerCenter({ shapes }) {
-  const [left, y, radius] = shapes.at(-1).data.match(/-?[\d.]+/g).map(Number);
+  const [left, y, radius] = shapes
+    .at(-1)
+    .data.match(/-?[\d.]+/g)
+    .map(Number);
   return { x: left + radius, y };
 }
 
 it('yields only finite coordinates, whatever the values and ranges', () => {
-  const values = fc.oneof(fc.double(), fc.constantFrom(0, NaN), fc.integer({ min: -400, max: 400 }));
+  const values = fc.oneof(
+    fc.double(),
+    fc.constantFrom(0, NaN),
+    fc.integer({ min: -400, max: 400 }),
+  );
   const limits = fc.double({ noNaN: true, noDefaultInfinity: true });
   fc.assert(
     fc.property(values, values, values, limits, limits, (a, b, c, min, max) => {
       const options = { ...FORMAT, min, max };
-      const drawings = [drawVector([a, b, c], options), drawGauge(a, options), drawCompass(a), drawLevel(a, b, max)];
+      const drawings = [
+        drawVector([a, b, c], options),
+        drawGauge(a, options),
+        drawCompass(a),
+        drawLevel(a, b, max),
+      ];
 
       expect(JSON.stringify(drawings)).not.toMatch(/NaN|Infinity|null|undefined/);
     }),
@@ -29,7 +41,12 @@ it('yields only finite coordinates, whatever the values and ranges', () => {
 
 describe('drawVector', () => {
   it('projects a right-handed system with z upwards and x to the right', () => {
-    const [origin, x, y, z] = [[0, 0, 0], [1, 0, 0], [0, 1, 0], [0, 0, 1]].map(projectVector);
+    const [origin, x, y, z] = [
+      [0, 0, 0],
+      [1, 0, 0],
+      [0, 1, 0],
+      [0, 0, 1],
+    ].map(projectVector);
 
     expect(x[0]).toBeGreaterThan(origin[0]);
     expect(y[1]).toBeLessThan(origin[1]);

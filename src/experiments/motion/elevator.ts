@@ -41,6 +41,7 @@ export const elevator = defineExperiment({
     { id: 'status', name: 'Status' },
     { id: 'accelerationTime', name: 'Time of acceleration', unit: 's' },
     { id: 'accelerationMagnitude', name: 'Acceleration with gravity', unit: 'm/s²' },
+    { id: 'startTime', name: 'Time of the first acceleration', unit: 's' },
     { id: 'restSample', name: 'Acceleration at the start', unit: 'm/s²' },
     { id: 'restAcceleration', name: 'Mean acceleration at the start', unit: 'm/s²' },
     { id: 'verticalAcceleration', name: 'Acceleration', unit: 'm/s²' },
@@ -61,10 +62,11 @@ export const elevator = defineExperiment({
       params: { type: 'movingAverage', windowSeconds: 1.25 },
     },
     defineFormula('status', 'verticalSpeed > 0.3 ? 2 : verticalSpeed < -0.3 ? 3 : 1'),
+    { op: 'first', inputs: ['accelerationTime'], outputs: ['startTime'] },
     // Subtracting the reading at rest, and not 9.81, also removes the sensor's offset.
     defineFormula(
       'restSample',
-      `accelerationTime < ${REST_SECONDS} ? accelerationMagnitude : none`,
+      `accelerationTime - startTime < ${REST_SECONDS} ? accelerationMagnitude : none`,
     ),
     { op: 'average', inputs: ['restSample'], outputs: ['restAcceleration'] },
     {

@@ -8,7 +8,12 @@ import {
 
 /** Follow a `threshold` step that writes `eventTime`. */
 export const LAP_STEPS: StepSource[] = [
-  { op: 'timer', inputs: ['eventTime'], outputs: ['intervalSeconds'], params: { mode: 'lap' } },
+  {
+    op: 'timer',
+    inputs: ['eventTime'],
+    outputs: ['intervalSeconds', 'elapsedSeconds'],
+    params: { mode: 'lap' },
+  },
   { op: 'average', inputs: ['intervalSeconds'], outputs: ['meanIntervalSeconds'] },
   { op: 'count', inputs: ['eventTime'], outputs: ['eventCount'] },
   defineFormula('status', 'min(eventCount, 2)'),
@@ -19,6 +24,7 @@ export const LAP_BUFFERS: BufferSource[] = [
   { id: 'eventCount', name: 'Events' },
   { id: 'status', name: 'Status' },
   { id: 'intervalSeconds', name: 'Interval', unit: 's' },
+  { id: 'elapsedSeconds', name: 'Running', unit: 's', maxLength: 10 },
   { id: 'meanIntervalSeconds', name: 'Mean interval', unit: 's' },
 ];
 
@@ -57,7 +63,7 @@ export function defineLapViews(options: LapViewOptions): BuiltInSource['views'] 
             `Each ${eventName} ends one interval and starts the next.`,
           ],
         },
-        { type: 'value', bindings: ['eventCount'], decimals: 0 },
+        { type: 'value', bindings: ['elapsedSeconds'], decimals: 1 },
         { type: 'value', bindings: ['meanIntervalSeconds'], decimals },
         { type: 'graph', levelBindings: ['thresholdLevel'], ...graph },
         { type: 'slider', bindings: ['thresholdLevel'], ...slider },

@@ -21,6 +21,6 @@ export const light = defineExperiment({
     type: 'value',
     prominent: true,
     decimals: 0,
-    caption: 'A classroom has about 300 lx, daylight 10 000 lx or more.',
+    caption: 'A classroom has about 300 lx.',
   }),
 });

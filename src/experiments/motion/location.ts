@@ -68,7 +68,12 @@ export const location = defineExperiment({
         { type: 'value', bindings: ['distanceMeters'], decimals: 0 },
         { type: 'value', bindings: ['altitude'], decimals: 0 },
         { type: 'value', bindings: ['accuracy'], decimals: 0 },
-        { type: 'graph', bindings: ['eastMeters', 'northMeters'], equalAxes: true },
+        {
+          type: 'graph',
+          label: 'Track, north up',
+          bindings: ['eastMeters', 'northMeters'],
+          equalAxes: true,
+        },
       ],
     },
     {
@@ -79,7 +84,7 @@ export const location = defineExperiment({
           type: 'dial',
           dialStyle: 'compass',
           bindings: ['heading'],
-          caption: 'The direction of travel, from true north. It needs you to be moving.',
+          caption: 'Your direction of travel, while you move.',
         },
       ],
     },

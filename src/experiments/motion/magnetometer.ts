@@ -52,7 +52,7 @@ export const magnetometer = defineExperiment({
           type: 'dial',
           dialStyle: 'compass',
           bindings: ['heading'],
-          caption: 'From magnetic north. It works while the phone is tilted.',
+          caption: 'From magnetic north, corrected for tilt.',
         },
         {
           type: 'value',

@@ -22,6 +22,6 @@ export const proximity = defineExperiment({
     type: 'value',
     prominent: true,
     decimals: 1,
-    caption: 'Most phones report only near (0 cm) and far (about 5 cm).',
+    caption: 'Most phones report only near and far.',
   }),
 });

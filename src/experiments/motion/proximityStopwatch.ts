@@ -33,8 +33,7 @@ export const proximityStopwatch = defineExperiment({
       op: 'threshold',
       inputs: ['distance', 'thresholdLevel'],
       outputs: ['eventTime'],
-      // The sensor reports a change when it happens, so the sample's own time is the crossing.
-      params: { direction: 'falling', hysteresis: 0.2, interpolate: false },
+      params: { direction: 'falling', hysteresis: 0.2 },
     },
     ...LAP_STEPS,
   ],

@@ -67,7 +67,9 @@ it('keeps running while it waits for a fix', async () => {
 });
 
 it('stops waiting at the first fix', async () => {
-  const { simulator, advance } = await playLocation(({ silentKinds }) => silentKinds.add('location'));
+  const { simulator, advance } = await playLocation(({ silentKinds }) =>
+    silentKinds.add('location'),
+  );
 
   simulator.silentKinds.clear();
   await advance(2);

@@ -5,7 +5,7 @@ import { cycling, standingOutdoors } from './outdoors';
 import { rollingTube, saladSpinner } from './rotation';
 import { passingHand } from './shadows';
 import { shaking } from './shaking';
-import { dropping, knocking, tilting, vibratingMachine } from './tabletop';
+import { crookedShelf, dropping, knocking, tilting, vibratingMachine } from './tabletop';
 
 /** The first default scene with a signal supplies that input, so `shaking` must come first. */
 export const MOTION_SCENES: Scene[] = [
@@ -18,6 +18,7 @@ export const MOTION_SCENES: Scene[] = [
   elevatorRide,
   dropping,
   tilting,
+  crookedShelf,
   vibratingMachine,
   knocking,
   passingHand,

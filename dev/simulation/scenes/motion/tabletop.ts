@@ -1,6 +1,6 @@
 import { sampleSensor } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
-import { ACCELEROMETER, getSmoothStep, GRAVITY, toPhoneAxes } from './physics';
+import { ACCELEROMETER, getSmoothStep, GRAVITY, RADIANS_PER_DEGREE, toPhoneAxes } from './physics';
 
 /** Returns a damped oscillation that starts at time 0, with an amplitude of about 1. */
 function getRinging(seconds: number, frequencyHz: number, decaySeconds: number): number {
@@ -26,6 +26,18 @@ export const tilting: Scene = {
       },
       { ...ACCELEROMETER, bias: 0.01 },
     ),
+  },
+};
+
+export const crookedShelf: Scene = {
+  id: 'crooked-shelf',
+  title: 'Standing on a shelf that leans 8°',
+  experimentIds: ['inclination'],
+  signals: {
+    accelerometer: sampleSensor(() => {
+      const angle = 8 * RADIANS_PER_DEGREE;
+      return { x: -GRAVITY * Math.sin(angle), y: GRAVITY * Math.cos(angle), z: 0 };
+    }, ACCELEROMETER),
   },
 };
 

@@ -145,10 +145,18 @@ describe('track', () => {
     );
 
   function feedFixes(fixes, engine = createEngine()) {
-    const fullFixes = fixes.map((fix) => ({ latitude: 0, longitude: 0, accuracy: 4, speed: 2, ...fix }));
+    const fullFixes = fixes.map((fix) => ({
+      latitude: 0,
+      longitude: 0,
+      accuracy: 4,
+      speed: 2,
+      ...fix,
+    }));
     engine.appendSamples('location', {
       times: createTimes(fixes.length, 1, engine.durationSeconds),
-      channels: Object.fromEntries(CHANNEL_KEYS.map((key) => [key, fullFixes.map((fix) => fix[key])])),
+      channels: Object.fromEntries(
+        CHANNEL_KEYS.map((key) => [key, fullFixes.map((fix) => fix[key])]),
+      ),
     });
     finishRun(engine);
     return engine;
@@ -195,7 +203,11 @@ describe('track', () => {
   });
 
   it('does not count the correction of a rough first fix', () => {
-    const fixes = [createFixAt(0, 35, { accuracy: 40, speed: 0 }), { speed: 0 }, createFixAt(10, 0)];
+    const fixes = [
+      createFixAt(0, 35, { accuracy: 40, speed: 0 }),
+      { speed: 0 },
+      createFixAt(10, 0),
+    ];
 
     expect(getLastValue(feedFixes(fixes), 'distance')).toBeCloseTo(10, 2);
   });

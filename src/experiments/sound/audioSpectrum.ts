@@ -81,6 +81,7 @@ export const audioSpectrum = defineExperiment({
         { type: 'toggle', bindings: ['isLogarithmic'] },
         {
           type: 'info',
+          label: 'Signal',
           bindings: ['hasTone'],
           options: ['No clear tone', 'Clear tone'],
           optionTones: ['neutral', 'good'],

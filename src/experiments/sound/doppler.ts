@@ -82,6 +82,7 @@ export const doppler = defineExperiment({
           min: 200,
           max: 18_000,
           step: 0.1,
+          decimals: 1,
           logScale: true,
           caption: 'The frequency heard while the source stands still',
         },

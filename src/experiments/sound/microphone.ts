@@ -26,21 +26,29 @@ export const microphone = defineExperiment({
     { id: 'sound', name: 'Sound', maxLength: ONE_SECOND_OF_SAMPLES },
     ...waveform.buffers,
     { id: 'shownMilliseconds', name: 'Time shown', unit: 'ms', initialValue: 10 },
-    defineHistory('levelDecibels', 'Level', 'dBFS'),
     defineHistory('peakAmplitude', 'Amplitude'),
     defineHistory('status', 'Status'),
   ],
   steps: [
     ...waveform.steps,
-    { op: 'level', inputs: ['sound'], outputs: ['levelDecibels', '', 'peakAmplitude'] },
+    { op: 'level', inputs: ['sound'], outputs: ['', '', 'peakAmplitude'] },
     defineFormula('status', `peakAmplitude >= ${CLIPPING_LEVEL}`),
   ],
   views: [
     {
       title: 'Waveform',
       elements: [
-        { type: 'value', bindings: ['peakAmplitude'], decimals: 3 },
-        { type: 'value', bindings: ['levelDecibels'], decimals: 1 },
+        { type: 'value', bindings: ['peakAmplitude'], decimals: 3, prominent: true },
+        {
+          type: 'info',
+          bindings: ['status'],
+          options: ['', 'Too loud'],
+          optionTones: ['neutral', 'warning'],
+          optionDetails: [
+            '1 is the most the microphone can record.',
+            'The tops of the waves are cut off. Move away.',
+          ],
+        },
         { ...waveform.graph, xMaxBinding: 'shownMilliseconds' },
         {
           type: 'slider',
@@ -48,18 +56,14 @@ export const microphone = defineExperiment({
           min: 1,
           max: 20,
           step: 1,
+          decimals: 0,
           caption: 'Shorten it to see high notes',
         },
-        { type: 'graph', bindings: ['peakAmplitude'], windowSeconds: 20 },
         {
-          type: 'info',
-          bindings: ['status'],
-          options: ['', 'Too loud'],
-          optionTones: ['neutral', 'warning'],
-          optionDetails: [
-            'The microphone can record amplitudes up to 1.',
-            'The tops of the waves are cut off. Move further away.',
-          ],
+          type: 'graph',
+          label: 'Amplitude history',
+          bindings: ['peakAmplitude'],
+          windowSeconds: 15,
         },
       ],
     },

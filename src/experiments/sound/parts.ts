@@ -28,7 +28,8 @@ export const SPEED_OF_SOUND_SLIDER: ElementSource = {
   min: 320,
   max: 360,
   step: 0.1,
-  caption: '343 m/s at 20 °C, and 0.6 m/s more for each degree warmer',
+  decimals: 1,
+  caption: '343 m/s at 20 °C, plus 0.6 m/s per degree',
 };
 
 /** A buffer for a result that arrives 10 times a second. */

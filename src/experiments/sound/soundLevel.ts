@@ -72,6 +72,7 @@ export const soundLevel = defineExperiment({
           min: 0,
           max: 150,
           step: 0.5,
+          decimals: 1,
           caption: 'Move it until the level matches a sound level meter',
         },
       ],

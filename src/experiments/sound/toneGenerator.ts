@@ -29,7 +29,7 @@ export const toneGenerator = defineExperiment({
     { id: 'waveform', name: 'Waveform', initialValue: 0 },
     { id: 'volume', name: 'Amplitude' },
     { id: 'wavelengthMeters', name: 'Wavelength', unit: 'm' },
-    { id: 'playedWave', name: 'One period' },
+    { id: 'playedWave', name: 'One period, as played' },
   ],
   steps: [
     defineFormula('volume', 'volumePercent / 100'),
@@ -47,9 +47,10 @@ export const toneGenerator = defineExperiment({
           min: 20,
           max: 20_000,
           step: 0.1,
+          decimals: 1,
           logScale: true,
         },
-        { type: 'slider', bindings: ['volumePercent'], min: 0, max: 100, step: 1 },
+        { type: 'slider', bindings: ['volumePercent'], min: 0, max: 100, step: 1, decimals: 0 },
         {
           type: 'dropdown',
           bindings: ['waveform'],

@@ -48,19 +48,16 @@ export const melody: Scene = {
   },
 };
 
-/** The same scale an octave lower. */
+/** The same scale an octave lower, and out of tune by 0, −15, 9, −3 and 21 cents. */
+export const SUNG_FREQUENCIES_HZ = [220, 244.81, 278.63, 293.16, 333.65];
+
 export const weakFundamental: Scene = {
   id: 'weak-fundamental',
   title: 'A scale with a weak fundamental',
   experimentIds: ['pitch'],
   signals: {
     microphone: recordRoom({
-      sources: [
-        createMelody(
-          MELODY_FREQUENCIES_HZ.map((frequencyHz) => frequencyHz / 2),
-          [0.005, 0.15, 0.1, 0.06, 0.03],
-        ),
-      ],
+      sources: [createMelody(SUNG_FREQUENCIES_HZ, [0.005, 0.15, 0.1, 0.06, 0.03])],
       noise: 0.005,
     }),
   },

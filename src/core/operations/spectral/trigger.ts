@@ -10,9 +10,9 @@ export const trigger: OperationDescriptor = {
   group: 'Waves',
   help: 'Cuts out a short piece of a wave so that it stands still, as on an oscilloscope.',
   details:
-    'Looks at twice `durationSeconds`. Time 0 is the last upward crossing of the mean before the ' +
-    'highest value of the first half, interpolated between samples. Without a crossing, it is ' +
-    'the start of the window.',
+    'Looks at twice `durationSeconds`. Time 0 is on the rising flank of the highest peak in the ' +
+    'first half, halfway between the mean and that peak, interpolated between samples. Without ' +
+    'such a flank, it is the start of the window.',
   inputs: [{ name: 'Signal', kinds: ['stream'] }],
   outputs: [
     { name: 'Waveform', unit: '{0}' },
@@ -52,15 +52,16 @@ function cutWaveform({ x, y }: Frame): Frame[] {
 }
 
 /**
- * Returns a fractional index. Anchoring on the highest value picks the same crossing in each
- * window, also if the wave crosses its mean several times per period.
+ * Returns a fractional index. The flank below the highest value is the same one in each window,
+ * also if the wave crosses its mean several times per period.
  */
 function findTriggerPosition(values: Float64Array): number {
   const mean = getMean(values);
-  let riseStart = 0;
-  while (values[riseStart] >= mean) riseStart += 1;
-  let index = findMaxIndex(values, riseStart);
+  let firstLowIndex = 0;
+  while (values[firstLowIndex] >= mean) firstLowIndex += 1;
+  let index = findMaxIndex(values, firstLowIndex);
   if (!(values[index] > mean)) return 0;
-  while (values[index] >= mean) index -= 1;
-  return index + (mean - values[index]) / (values[index + 1] - values[index]);
+  const level = (mean + values[index]) / 2;
+  while (values[index] >= level) index -= 1;
+  return index + (level - values[index]) / (values[index + 1] - values[index]);
 }

@@ -1,0 +1,295 @@
+import { getBuffer } from '@/core/buffers/RunData';
+import { getReadout, getStatus } from '@/core/display/readouts';
+import { Engine } from '@/core/engine/Engine';
+import { measureToneErrors } from '@dev/simulation/measureToneErrors';
+import { runScene } from '@dev/simulation/runScene';
+import { recordEchoes } from '@dev/simulation/scenes/sound/echoRoom';
+import {
+  CLAPS,
+  createImpacts,
+  DROP_HEIGHT_METERS,
+  KEPT_ENERGY_FRACTION,
+} from '@dev/simulation/scenes/sound/impacts';
+import { recordRoom } from '@dev/simulation/scenes/sound/microphone';
+import { SOURCE_SPEED } from '@dev/simulation/scenes/sound/passingSource';
+import {
+  createTone,
+  MELODY_FREQUENCIES_HZ,
+  NOTE_SECONDS,
+  SUNG_FREQUENCIES_HZ,
+} from '@dev/simulation/scenes/sound/tones';
+import { acousticStopwatch } from './acousticStopwatch';
+import { audioSpectrum } from './audioSpectrum';
+import { bounce } from './bounce';
+import { doppler } from './doppler';
+import { microphone } from './microphone';
+import { pitch } from './pitch';
+import { sonar } from './sonar';
+import { soundLevel } from './soundLevel';
+import { toneGenerator } from './toneGenerator';
+
+const createScene = (signal) => ({ signals: { microphone: signal } });
+const createRoomScene = (sources, noise = 0.002) => createScene(recordRoom({ sources, noise }));
+const NOISE_SCENE = createRoomScene([], 0.01);
+
+const findElement = ({ session }, predicate) =>
+  session.run.experiment.views[0].elements.find(predicate);
+const getStatusText = (run) =>
+  getStatus(
+    findElement(run, ({ type }) => type === 'info'),
+    run.session.run,
+  ).text;
+
+async function correctParameter({ session }, bufferId, value) {
+  session.setParameter(bufferId, value);
+  await session.waitForAnalysis();
+}
+
+/** Returns the result from the middle of each of the scale's five notes. */
+const sampleNotes = (values) =>
+  [0, 1, 2, 3, 4].map((note) => values[Math.round((note + 0.5) * NOTE_SECONDS * 10)]);
+
+describe('microphone', () => {
+  it('shows the amplitude and the waveform of a tone', async () => {
+    const scene = createRoomScene([createTone(500, [0.4])], 0.001);
+    const run = await runScene(microphone, { durationSeconds: 0.5, scene });
+    // The trace starts at half height, which is 30° into the sine.
+    const expected = run
+      .getValues('waveformSeconds')
+      .map((t) => expect.closeTo(0.4 * Math.sin(2 * Math.PI * 500 * t + Math.PI / 6), 1));
+
+    expect(run.getLastValue('peakAmplitude')).toBeCloseTo(0.4, 2);
+    expect(run.getValues('waveformMilliseconds').at(-1)).toBeCloseTo(20, 1);
+    expect(run.getValues('waveform')).toEqual(expected);
+  });
+});
+
+describe('audio-spectrum', () => {
+  it('follows the notes of a scale', async () => {
+    const run = await runScene(audioSpectrum, { durationSeconds: 7.2 });
+    const expected = MELODY_FREQUENCIES_HZ.map((frequencyHz) => expect.closeTo(frequencyHz, 1));
+    expect(sampleNotes(run.getValues('peakFrequencyHz'))).toEqual(expected);
+  });
+
+  it('shows no peak frequency for noise', async () => {
+    const run = await runScene(audioSpectrum, { durationSeconds: 3, scene: NOISE_SCENE });
+    expect(run.getValues('peakFrequencyHz').filter(Number.isFinite)).toEqual([]);
+  });
+
+  it.each([44_100, 48_000])(
+    'has a median error of at most 0.12 Hz at 2048 samples, 20 dB SNR and %d Hz',
+    (sampleRateHz) => {
+      const errors = measureToneErrors(sampleRateHz).fft.sort((a, b) => a - b);
+      expect(errors[errors.length >> 1]).toBeLessThanOrEqual(0.12);
+    },
+  );
+
+  it('holds less than 8 MB after an hour, and no more after two', () => {
+    // Every buffer rolls after a number of values, so a low rate fills them just as well.
+    const rateHz = 10;
+    const engine = new Engine({
+      ...audioSpectrum,
+      steps: audioSpectrum.steps.map((step) =>
+        step.op === 'fft' ? { ...step, params: { sampleCount: 16 } } : step,
+      ),
+    });
+    function recordHour() {
+      for (let second = 0; second < 3600; second++) {
+        const start = engine.durationSeconds;
+        const times = new Float64Array(rateHz).map((_, index) => start + (index + 1) / rateHz);
+        engine.appendSamples('input1', { times, channels: { value: times.map(Math.sin) } });
+        engine.analyze();
+      }
+      return countHeldBytes(engine);
+    }
+    expect(recordHour()).toBeLessThan(8e6);
+    expect(recordHour()).toBeLessThan(8e6);
+  });
+});
+
+/** Sums the typed arrays that can be reached from `root`. */
+function countHeldBytes(root) {
+  const objects = new Set([root]);
+  let byteCount = 0;
+  for (const object of objects) {
+    if (ArrayBuffer.isView(object)) objects.add(object.buffer);
+    else if ('byteLength' in object) byteCount += object.byteLength;
+    else {
+      const children = Symbol.iterator in object ? [...object] : Object.values(object);
+      for (const child of children) if (child && typeof child === 'object') objects.add(child);
+    }
+  }
+  return byteCount;
+}
+
+describe('pitch', () => {
+  it('follows a scale whose fundamental is 30 dB below its second harmonic', async () => {
+    const run = await runScene(pitch, { durationSeconds: 7.2 });
+    const expectedCents = [0, -15, 9, -3, 21].map((cents) => expect.closeTo(cents, 0));
+    const expectedHz = SUNG_FREQUENCIES_HZ.map((frequencyHz) => expect.closeTo(frequencyHz, 1));
+    expect(sampleNotes(run.getValues('pitchFrequencyHz'))).toEqual(expectedHz);
+    expect(sampleNotes(run.getValues('tuningCents'))).toEqual(expectedCents);
+  });
+
+  it('says so when there is no note', async () => {
+    const run = await runScene(pitch, { durationSeconds: 0.5, scene: NOISE_SCENE });
+    expect(getStatusText(run)).toBe('No clear note');
+  });
+});
+
+describe('sound-level', () => {
+  it('gives the maximum and the power average of a swelling hum', async () => {
+    const run = await runScene(soundLevel, { durationSeconds: 6.2 });
+    const meanPower = 0.1 ** 2 * (0.55 ** 2 + 0.45 ** 2 / 2);
+    expect(run.getLastValue('maxDecibels')).toBeCloseTo(-20, 1);
+    expect(run.getLastValue('averageDecibels')).toBeCloseTo(10 * Math.log10(meanPower), 0.5);
+  });
+
+  it('applies an offset that is set after the measurement', async () => {
+    const run = await runScene(soundLevel, { durationSeconds: 3.5 });
+    await correctParameter(run, 'offsetDecibels', 100);
+    expect(run.getLastValue('maxDecibels')).toBeCloseTo(80, 1);
+  });
+
+  it('reports clipping', async () => {
+    const scene = createRoomScene([createTone(300, [2])]);
+    const run = await runScene(soundLevel, { durationSeconds: 0.5, scene });
+    expect(getStatusText(run)).toBe('Too loud');
+  });
+});
+
+describe('sonar', () => {
+  const measureWall = (distanceMeters, latencySeconds, sampleRateHz = 48_000) => {
+    const signal = recordEchoes(() => distanceMeters, latencySeconds);
+    const scene = createScene((context) => {
+      context.speaker.sampleRateHz = sampleRateHz;
+      return signal(context);
+    });
+    return runScene(sonar, { durationSeconds: 0.6, scene });
+  };
+
+  describe.each([44_100, 48_000])('at %d Hz', (sampleRateHz) => {
+    it.each([0.4, 0.77, 1.5, 2.31, 3])(
+      'is within 1 cm at %d m, for latencies from 10 to 200 ms',
+      async (expected) => {
+        for (const latencySeconds of [0.01, 0.0427, 0.0831, 0.1379, 0.2]) {
+          const run = await measureWall(expected, latencySeconds, sampleRateHz);
+          expect(Math.abs(run.getLastValue('distanceMeters') - expected)).toBeLessThan(0.01);
+        }
+      },
+    );
+  });
+
+  it('keeps the echo while the phone walks from 2 m to 1.2 m', async () => {
+    const distances = (await runScene(sonar, { durationSeconds: 7 })).getValues('distanceMeters');
+    const steps = distances.slice(2).map((distance, index) => distance - distances[index + 1]);
+    expect(distances.at(-1)).toBeCloseTo(1.2, 1);
+    expect(Math.max(...steps.map(Math.abs))).toBeLessThan(0.1);
+  });
+
+  it('says "No echo" without a reflector', async () => {
+    const run = await runScene(sonar, { durationSeconds: 3, scene: NOISE_SCENE });
+    expect(run.getValues('distanceMeters').filter(Number.isFinite)).toEqual([]);
+    expect(getStatusText(run)).toBe('No echo');
+  });
+
+  it('applies a speed of sound that is corrected after the measurement', async () => {
+    const run = await measureWall(2, 0.05);
+    const expected = (run.getLastValue('distanceMeters') * 331) / 343;
+    await correctParameter(run, 'speedOfSound', 331);
+    expect(run.getLastValue('distanceMeters')).toBeCloseTo(expected, 9);
+  });
+});
+
+describe('doppler', () => {
+  it('gives the speed of a passing source, before and after it passes', async () => {
+    const speeds = (await runScene(doppler, { durationSeconds: 8 })).getValues('speed');
+    expect([speeds[3], speeds.at(-1)]).toEqual(
+      [SOURCE_SPEED, -SOURCE_SPEED].map((speed) => expect.closeTo(speed, 0.7)),
+    );
+  });
+
+  it('gives no speed for another tone until the frequency at rest is corrected', async () => {
+    const scene = createRoomScene([createTone(3030, [0.1])]);
+    const run = await runScene(doppler, { durationSeconds: 0.5, scene });
+    expect(getStatusText(run)).toBe('Different tone');
+
+    await correctParameter(run, 'restFrequencyHz', 3000);
+    expect(run.getLastValue('speed')).toBeCloseTo(343 * (1 - 3000 / 3030), 2);
+  });
+});
+
+describe('acoustic-stopwatch', () => {
+  const expectedIntervals = CLAPS.slice(1).map((clap, i) => clap.seconds - CLAPS[i].seconds);
+
+  it('times ringing claps of different strengths within 0.1 ms, each of them once', async () => {
+    const run = await runScene(acousticStopwatch, { durationSeconds: 7.5 });
+    const errors = run.getValues('intervalSeconds').map((t, i) => t - expectedIntervals[i]);
+    expect(errors).toHaveLength(expectedIntervals.length);
+    expect(Math.max(...errors.map(Math.abs))).toBeLessThan(0.0001);
+  });
+
+  it('counts a clap that rings for a second once', async () => {
+    const scene = createRoomScene([createImpacts([{ seconds: 0.2, amplitude: 0.9 }], 0.5)]);
+    const run = await runScene(acousticStopwatch, { durationSeconds: 2.5, scene });
+    expect(run.getLastValue('soundCount')).toBe(1);
+  });
+
+  it('finds the missed claps when the threshold is lowered after the measurement', async () => {
+    const parameters = { thresholdLevel: 1 };
+    const run = await runScene(acousticStopwatch, { durationSeconds: 2.5, parameters });
+    expect(run.getValues('intervalSeconds')).toEqual([]);
+
+    await correctParameter(run, 'thresholdLevel', 0.1);
+    expect(run.getValues('intervalSeconds')).toEqual([expect.closeTo(expectedIntervals[0], 3)]);
+  });
+
+  it('says so when the background is too loud for the threshold', async () => {
+    const scene = createRoomScene([], 0.05);
+    const run = await runScene(acousticStopwatch, { durationSeconds: 1.5, scene });
+    expect(getStatusText(run)).toBe('Too noisy');
+  });
+});
+
+describe('bounce', () => {
+  it('recovers the first height and the energy kept, within its uncertainty', async () => {
+    const run = await runScene(bounce, { durationSeconds: 8 });
+    const error = run.getLastValue('meanKeptPercent') - 100 * KEPT_ENERGY_FRACTION;
+    const expectedHeight = 100 * DROP_HEIGHT_METERS * KEPT_ENERGY_FRACTION;
+
+    expect(Math.abs(run.getValues('heightCentimeters')[0] - expectedHeight)).toBeLessThan(2);
+    expect(Math.abs(error)).toBeLessThan(2 * run.getLastValue('keptUncertainty'));
+    expect(run.getLastValue('keptUncertainty')).toBeLessThan(0.5);
+  });
+
+  it('does not take the wait between two drops for a flight', async () => {
+    const run = await runScene(bounce, { durationSeconds: 15 });
+    expect(run.getLastValue('meanKeptPercent')).toBeCloseTo(100 * KEPT_ENERGY_FRACTION, 0);
+  });
+
+  it('warns when a missed bounce spoils the average', async () => {
+    const impacts = [0.2, 0.9, 1.5, 2.45, 2.83, 3.15].map((seconds) => ({
+      seconds,
+      amplitude: 0.3,
+    }));
+    const scene = createRoomScene([createImpacts(impacts, 0.006)]);
+    const run = await runScene(bounce, { durationSeconds: 3.5, scene });
+    expect(getStatusText(run)).toBe('Uneven bounces');
+  });
+});
+
+describe('tone-generator', () => {
+  it('plays the frequency, volume and waveform of its controls', async () => {
+    const parameters = { frequencyHz: 250, volumePercent: 40, waveform: 1 };
+    const { session } = await runScene(toneGenerator, { durationSeconds: 0.3, parameters });
+    const { x, y } = getBuffer(session.run, 'playedWave').getLastFrame();
+    expect(x[1] * x.length).toBeCloseTo(1 / 250, 9);
+    expect(new Set(y)).toEqual(new Set([0.4, -0.4]));
+  });
+
+  it('names the note', async () => {
+    const run = await runScene(toneGenerator, { durationSeconds: 0.1 });
+    const element = findElement(run, ({ valueFormat }) => valueFormat === 'note');
+    expect(getReadout(element, run.session.run).value).toBe('A4');
+  });
+});

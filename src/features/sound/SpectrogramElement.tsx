@@ -1,6 +1,7 @@
 import { Canvas, Image } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SpectrogramImage } from '@/core/audio/spectrogram/SpectrogramImage';
 import { type SpectrogramData, SpectrogramModel } from '@/core/audio/spectrogram/SpectrogramModel';
 import { createScale } from '@/core/display/graph/axis';
 import { getElementLabel } from '@/core/display/readouts';
@@ -11,8 +12,8 @@ import { layoutPlot, type PlotLayout } from '../graph/plotLayout';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
 import { useElementVersion } from '../views/useElementVersion';
+import { useSkiaImage } from '../views/useSkiaImage';
 import { ColorScale } from './ColorScale';
-import { useSpectrogramImage } from './useSpectrogramImage';
 
 const MIN_HEIGHT = 190;
 const MAX_HEIGHT = 320;
@@ -57,7 +58,13 @@ function SpectrogramCanvas({ data, layout }: SpectrogramCanvasProps): ReactEleme
   const { left, top, width } = layout;
   // The extra point covers the lowest grid line.
   const height = layout.height + 1;
-  const image = useSpectrogramImage(data);
+  const { columns, imageWidth } = data;
+  const painter = useMemo(() => new SpectrogramImage(imageWidth), [imageWidth]);
+  const pixels = useMemo(() => {
+    const bytes = painter.paint(columns);
+    return { bytes, byteOrder: 'rgba' as const, width: painter.width, height: painter.height };
+  }, [painter, columns]);
+  const image = useSkiaImage(pixels);
   const [startX, endX] = data.imageTimeRange.map(createScale(data.xAxis, [0, width]));
   return (
     <View style={[styles.canvas, { left, top }]}>

@@ -9,6 +9,8 @@ const DEFAULT_SAMPLE_COUNT = 4096;
 const MAX_SAMPLE_COUNT = 65_536;
 /** Longer windows are evaluated less often in proportion, which bounds the work per second. */
 const FULL_RATE_SAMPLE_COUNT = 8192;
+/** n samples span only n − 1 intervals, so a full window is slightly shorter than its setting. */
+const FULL_WINDOW_FRACTION = 0.99;
 
 export const SIGNAL_KINDS: readonly BufferKind[] = ['stream', 'array'];
 export const EMPTY_FRAME: Frame = { x: new Float64Array(0), y: new Float64Array(0) };
@@ -107,7 +109,9 @@ export function planSignalWindow(
     return {
       analyze({ times, columns }) {
         segmentStartTime ??= times[0];
-        return times[0] > segmentStartTime ? analyze({ x: times, y: columns[0] }) : null;
+        const recordedSeconds = times[times.length - 1] - segmentStartTime;
+        if (recordedSeconds < FULL_WINDOW_FRACTION * windowSeconds) return null;
+        return analyze({ x: times, y: columns[0] });
       },
       startSegment() {
         segmentStartTime = null;

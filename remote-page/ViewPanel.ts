@@ -12,6 +12,9 @@ import { createSpectrogram } from './elements/spectrogram';
 import type { ViewActions, Widget, WidgetContext } from './elements/Widget';
 import { GraphWidget } from './graph/GraphWidget';
 
+/** More cards than this are drawn smaller, so that they fit a projector without scrolling. */
+const MAX_LARGE_CARD_COUNT = 3;
+
 const WIDGET_FACTORIES: Record<ElementType, (context: WidgetContext) => Widget> = {
   graph: (context) => new GraphWidget(context),
   value: createValue,
@@ -49,6 +52,10 @@ export class ViewPanel {
       const isCamera = block.type === 'element' && block.element.type === 'camera';
       (isFigureBlock(block) && !isCamera ? figures : values).append(node);
     });
+    values.classList.toggle(
+      'is-dense',
+      values.querySelectorAll('.card').length > MAX_LARGE_CARD_COUNT,
+    );
     this.node.append(...[values, figures].filter((column) => column.childElementCount > 0));
     if (view.elements.length === 0) {
       this.node.append(createElement('p', { class: 'secondary' }, 'This view is empty.'));

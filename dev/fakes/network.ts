@@ -7,8 +7,8 @@ export interface FakeClient {
   /** Everything that the server has written, one character per byte. */
   readonly receivedText: string;
   readonly isClosed: boolean;
-  /** While `true`, the server's writes do not complete. */
-  isStalled: boolean;
+  /** The write that exceeds this does not complete, as when the client has stopped reading. */
+  maxReceivedLength: number;
   send(text: string): void;
 }
 
@@ -45,7 +45,7 @@ export class FakeNetwork implements NetworkService {
     const client = {
       receivedText: '',
       isClosed: false,
-      isStalled: false,
+      maxReceivedLength: Infinity,
       send: (text: string) => handler.onData(strToU8(text, true)),
     };
     const handler = listener.onConnection({
@@ -54,7 +54,7 @@ export class FakeNetwork implements NetworkService {
         new Promise((resolve) => {
           resolveWrite = resolve;
           client.receivedText += strFromU8(bytes, true);
-          if (!client.isStalled) resolve();
+          if (client.receivedText.length <= client.maxReceivedLength) resolve();
         }),
       close() {
         client.isClosed = true;

@@ -1,4 +1,5 @@
 import { type CoordinateFormat, formatCoordinates } from '@/core/display/formatCoordinates';
+import { NO_VALUE } from '@/core/display/formatNumber';
 import { isCoordinateElement, isStatusElement, type Readout } from '@/core/display/readouts';
 import { createElement, setText } from '../dom';
 import { createIcon } from '../icons';
@@ -26,6 +27,7 @@ export function createValue({ element }: WidgetContext): Widget {
 
   function showReadout(text: Readout): void {
     setText(number, text.value);
+    number.classList.toggle('is-empty', text.value === NO_VALUE);
     setText(suffix, text.suffix);
     // The font fits the longest text so far, so that its size does not follow each sign change.
     maxLength = Math.max(maxLength, text.value.length);

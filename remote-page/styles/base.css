@@ -4,6 +4,13 @@
   src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2') format('woff2');
 }
 
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  src: url('@fontsource-variable/inter/files/inter-greek-wght-normal.woff2') format('woff2');
+  unicode-range: U+0370-03FF;
+}
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -18,6 +25,7 @@ p:empty,
 
 /* All lengths are in rem, so that the whole page grows with a projector's resolution. */
 html {
+  --heading-size: 0.9375rem;
   font-size: max(100%, min(1.25vw, 2.22vh));
 }
 body {
@@ -36,7 +44,7 @@ h1 {
 }
 h2,
 .control-label {
-  font-size: 0.9375rem;
+  font-size: var(--heading-size);
   font-weight: 600;
   letter-spacing: -0.01em;
 }
@@ -94,8 +102,7 @@ th span {
   h1 {
     font-size: 1.875rem;
   }
-  h2,
-  .control-label {
-    font-size: 1.1875rem;
+  html {
+    --heading-size: 1.1875rem;
   }
 }

@@ -19,13 +19,13 @@
 }
 .card-header {
   display: flex;
-  align-items: center;
+  align-items: start;
 }
 .card-header h2 {
   flex: 1;
 }
 .card-header .icon-button {
-  margin-block: -0.75rem;
+  margin-block: calc(0.7 * var(--heading-size) - 1.375rem);
 }
 .card-header .icon-button:last-child {
   margin-right: -0.75rem;
@@ -77,6 +77,10 @@
 .readout {
   /* A bold tabular digit of Inter is about 0.62 em wide. */
   --size: min(var(--max-size), 100cqi / (0.62 * max(var(--length, 1), 4)));
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 0.15em;
   font-size: var(--size);
   font-variant-numeric: tabular-nums;
   line-height: 1.1;
@@ -86,9 +90,11 @@
   letter-spacing: -0.03em;
   white-space: nowrap;
 }
+.number.is-empty {
+  color: var(--secondaryText);
+  font-weight: 300;
+}
 .suffix {
-  display: inline-block;
-  margin-left: -0.1em;
   color: var(--secondaryText);
   font-size: max(0.875rem, 0.34em);
   font-weight: 600;
@@ -116,11 +122,12 @@
   --max-size: 46vh;
 }
 .value.is-expanded .readout {
+  justify-content: center;
   margin-block: auto;
   text-align: center;
 }
 .value.is-expanded .suffix {
-  display: block;
+  width: 100%;
   font-size: max(1.25rem, 0.28em);
 }
 .value.is-expanded .status {
@@ -156,11 +163,19 @@
   .value.result {
     --max-size: 6.5rem;
   }
-  .result .suffix {
-    display: block;
-    margin: 0;
-  }
   .tiles .value {
-    flex-basis: 11rem;
+    flex-basis: 14rem;
+    padding-block: 1rem;
+  }
+  .is-dense .value.result {
+    --max-size: 5rem;
+  }
+  .is-dense .card {
+    padding: 0.875rem 1.25rem;
+  }
+  .is-dense .tiles .value:not(.is-expanded) {
+    --heading-size: 1rem;
+    --max-size: 2.25rem;
+    flex-basis: 40%;
   }
 }

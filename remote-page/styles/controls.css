@@ -65,7 +65,7 @@ button:enabled:active {
 .segments button {
   flex: 1 0 auto;
   max-width: 100%;
-  padding: 0 1rem;
+  padding: 0 0.4rem;
   border: 0.1875rem solid transparent;
   color: var(--secondaryText);
   font-size: 0.875rem;
@@ -150,7 +150,7 @@ select {
   padding: 0.125rem;
   appearance: none;
   border-radius: 1rem;
-  background: var(--secondaryText);
+  background: #8b93a280;
 }
 [type='checkbox']::before {
   content: '';

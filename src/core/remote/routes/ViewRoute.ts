@@ -64,7 +64,7 @@ export class ViewRoute {
     const { run } = this.session;
     const elements = view.elements.map((element) => ({
       ...element,
-      label: getElementLabel(element, run),
+      label: element.type === 'table' ? element.label || 'Table' : getElementLabel(element, run),
       unit: getElementUnit(element, run),
     }));
     return {

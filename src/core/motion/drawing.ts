@@ -10,7 +10,7 @@ export type ColorToken =
   | `series${0 | 1 | 2 | 3}`;
 
 /** An SVG path with round caps and joins. An absent `fill` or `stroke` is not painted. */
-export interface PathShape {
+interface PathShape {
   type: 'path';
   data: string;
   fill?: ColorToken;

@@ -10,7 +10,7 @@ export const freeFall = defineExperiment({
   id: 'free-fall',
   title: 'Free fall',
   category: 'Mechanics',
-  description: 'Height from the time of a fall',
+  description: 'Height from the fall time',
   icon: 'arrow-down-to-line',
   guide: {
     setup:

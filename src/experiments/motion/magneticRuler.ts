@@ -5,7 +5,7 @@ export const magneticRuler = defineExperiment({
   id: 'magnetic-ruler',
   title: 'Magnetic ruler',
   category: 'Mechanics',
-  description: 'Speed from a row of magnets',
+  description: 'Speed from magnets',
   icon: 'ruler',
   guide: {
     setup:

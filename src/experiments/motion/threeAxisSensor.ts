@@ -42,7 +42,14 @@ export function defineThreeAxisSensor(
       },
       {
         title: 'Table',
-        elements: [{ type: 'table', decimals: 3, bindings: ['time', ...axisIds, magnitude] }],
+        elements: [
+          {
+            type: 'table',
+            label: quantity,
+            decimals: 3,
+            bindings: ['time', ...axisIds, magnitude],
+          },
+        ],
       },
     ],
   };

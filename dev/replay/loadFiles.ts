@@ -4,10 +4,11 @@ import type { Experiment } from '@/core/experiment/schema';
 import { detectMapping } from '@/core/recordings/detectMapping';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { sliceSeries } from '@/core/recordings/feedEngine';
+import { describeLimitations } from '@/core/recordings/listFittingExperiments';
 import { type InputFeeds, requireFeeds } from '@/core/recordings/matchInputs';
 import { readRecording } from '@/core/recordings/readRecording';
 import { MAX_RECORDING_BYTES, RECORDING_REFUSALS } from '@/core/recordings/refusals';
-import { runToCompletion } from '@/core/recordings/runTask';
+import { runToCompletion } from '@/core/recordings/runToCompletion';
 import { describeRowIssue } from '@/core/recordings/selectRows';
 import { readExperimentFile } from '@/core/sharing/readExperimentFile';
 import { MAX_EXPERIMENT_FILE_BYTES, REFUSALS } from '@/core/sharing/refusals';
@@ -52,7 +53,7 @@ export function loadRecording(
   return {
     feeds: range ? cropFeeds(feeds, range, mapped.originSeconds) : feeds,
     pauseTimes: mapped.pauseTimes,
-    warnings: [...new Set([...notes, ...rowWarnings])],
+    warnings: [...new Set([...notes, ...describeLimitations(experiment, feeds), ...rowWarnings])],
   };
 }
 

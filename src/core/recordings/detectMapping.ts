@@ -2,6 +2,7 @@ import { TIME_CHANNEL } from '../experiment/inputKinds';
 import type { Experiment } from '../experiment/schema';
 import { getTypicalMagnitude, inferPressureUnit, inferTimeUnit } from './inferUnits';
 import { matchExport } from './matchExport';
+import { getSensorLabel } from './matchInputs';
 import { isTimeHeader, parseHeader } from './parseHeader';
 import { findQuantity, findUnit, STANDARD_GRAVITY } from './quantities';
 import { type HeaderMatch, recognizeHeader } from './recognizeHeader';
@@ -24,7 +25,9 @@ export interface Detection {
 type Roles = Map<RecordingColumn, ColumnRole>;
 
 /** Physics Toolbox's names, which it often writes without their units. */
-const TOOLBOX_HEADER_PATTERN = /^(gF[xyz]|[awB][xyz]|I)$/;
+const TOOLBOX_HEADER_PATTERN = /^[awb][xyz]$/i;
+/** Columns that only Physics Toolbox writes beside its "ax", "ay" and "az". */
+const TOOLBOX_COMPANION_PATTERN = /^(at|atotal|gf[xyz])\b/i;
 const SIGN_NOTE =
   "This app's iPhone version can write acceleration with the opposite sign. If the phone lay " +
   'face up and z is negative, reverse the sign.';
@@ -41,7 +44,6 @@ export function detectMapping(recording: Recording, experiments: readonly Experi
     sourceExperiment ??= ownExport?.experiment;
     const roles = detectRoles(table, recording.hasAppleConvention ?? false);
     for (const [column, role] of ownExport?.roles ?? []) {
-      // Re-inserted first, so that an input's column wins over a later one with the same role.
       roles.delete(column);
       if (role && !isSourceTaken(mapping, role, table)) mapping.set(column, role);
     }
@@ -49,6 +51,9 @@ export function detectMapping(recording: Recording, experiments: readonly Experi
       const isTaken = isSourceTaken(mapping, role, table) || isRoleTaken(mapping, role);
       if (!isTaken) mapping.set(column, role);
       else if (!isUncalibrated(table) && !ownExport) notes.add(describeDuplicate(role, table));
+    }
+    for (const { kind } of ownExport?.untimedInputs ?? []) {
+      notes.add(`${getSensorLabel(kind)} data was exported without its times, so it is not used.`);
     }
     if (hasUncertainSign(table, recording, roles)) notes.add(SIGN_NOTE);
   }
@@ -71,7 +76,7 @@ function detectRoles(table: RecordingTable, hasAppleConvention: boolean): Roles 
     const axes = [...matches.keys()].filter((other) => parseHeader(other.header).name === name);
     const unit = detectUnit(table, column, match, axes);
     const role = { source: match.source, channel: match.channel, unit, isInverted: false };
-    if (match.source === 'accelerometer' && !match.isNamed && !hasGravity(axes, unit)) {
+    if (match.source === 'accelerometer' && !match.isNamed && !hasGravity(table, axes, unit)) {
       role.source = 'linearAcceleration';
     }
     const isAcceleration = role.source === 'accelerometer' || role.source === 'linearAcceleration';
@@ -122,18 +127,25 @@ function detectUnit(
   if (name === 'gf' || name === 'g force') return 'g';
   if (source === 'pressure') return inferPressureUnit(column);
 
-  const isGravitySized = Math.abs(getTypicalMagnitude(axes) / STANDARD_GRAVITY - 1) < 0.2;
+  const isAbout = (magnitude: number): boolean =>
+    source === 'accelerometer' && Math.abs(getTypicalMagnitude(axes) / magnitude - 1) < 0.2;
+  const mayBeInG = isAbout(1) && !isPhysicsToolbox(table);
   const hasDefaultUnit =
     units.length === 1 ||
     source === 'location' ||
     isSensorLogger(table) ||
-    TOOLBOX_HEADER_PATTERN.test(column.header) ||
-    (source === 'accelerometer' && isGravitySized);
+    (TOOLBOX_HEADER_PATTERN.test(column.header) && !mayBeInG) ||
+    isAbout(STANDARD_GRAVITY);
   return hasDefaultUnit ? units[0].symbol : null;
 }
 
-function hasGravity(axes: readonly RecordingColumn[], unit: string | null): boolean {
-  if (axes.some(({ header }) => TOOLBOX_HEADER_PATTERN.test(header))) return false;
+function hasGravity(
+  table: RecordingTable,
+  axes: readonly RecordingColumn[],
+  unit: string | null,
+): boolean {
+  if (unit === null) return true;
+  if (isPhysicsToolbox(table)) return false;
   return getTypicalMagnitude(axes) > (unit === 'g' ? 1 : STANDARD_GRAVITY) / 2;
 }
 
@@ -165,6 +177,10 @@ function hasUncertainSign(table: RecordingTable, recording: Recording, roles: Ro
 
 function isElapsedColumn({ header }: RecordingColumn): boolean {
   return parseHeader(header).name === 'seconds elapsed';
+}
+
+function isPhysicsToolbox({ columns }: RecordingTable): boolean {
+  return columns.some(({ header }) => TOOLBOX_COMPANION_PATTERN.test(header));
 }
 
 function isSensorLogger({ columns }: RecordingTable): boolean {

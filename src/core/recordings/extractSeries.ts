@@ -2,6 +2,7 @@ import type { InputKind } from '../experiment/inputKinds';
 import { findQuantity } from './quantities';
 import type {
   ColumnMapping,
+  ColumnReference,
   ColumnRole,
   Recording,
   RecordingColumn,
@@ -23,10 +24,16 @@ export interface SensorSeries {
   issues: RowIssue[];
 }
 
+/** An open question, and the column whose role answers it. */
+export interface MappingProblem extends ColumnReference {
+  /** In the user's words. */
+  message: string;
+}
+
 export interface MappedRecording {
   series: SensorSeries[];
-  /** For each sensor that cannot be used yet, the reason in the user's words. */
-  problems: Map<InputKind | null, string>;
+  /** By the sensor that cannot be used yet; `null` for one that is unknown. */
+  problems: Map<InputKind | null, MappingProblem>;
   /** What was subtracted from absolute times; 0 if the times were already relative. */
   originSeconds: number;
   pauseTimes: number[];
@@ -44,7 +51,7 @@ export function extractSeries(recording: Recording, mapping: ColumnMapping): Map
       if (source === undefined || source === 'time') continue;
       const columns = table.columns.filter((column) => mapping.get(column)?.source === source);
       const timeColumn = findTimeColumn(table, columns[0], mapping);
-      const problem = describeProblem(table, timeColumn, columns, mapping);
+      const problem = findProblem(table, timeColumn, columns, mapping);
       if (problem) problems.set(source, problem);
       if (problem || !source || !timeColumn) continue;
 
@@ -76,20 +83,25 @@ function findTimeColumn(
   return timeColumns.filter((c) => columns.indexOf(c) < valueIndex).pop() ?? timeColumns[0];
 }
 
-function describeProblem(
-  { fileName }: RecordingTable,
+function findProblem(
+  table: RecordingTable,
   timeColumn: RecordingColumn | undefined,
   columns: readonly RecordingColumn[],
   mapping: ColumnMapping,
-): string | null {
-  if (!timeColumn) return `${fileName} has no time column, such as "Time (s)".`;
+): MappingProblem | null {
+  const { fileName } = table;
+  if (!timeColumn) {
+    const column = table.columns.find((candidate) => !mapping.has(candidate)) ?? columns[0];
+    return { table, column, message: `${fileName} has no time column, such as "Time (s)".` };
+  }
   for (const column of [...columns, timeColumn]) {
     const role = mapping.get(column);
-    const quantity = role && findQuantity(role.source, role.channel);
-    if (!quantity) return `${fileName} doesn't say which sensor recorded "${column.header}".`;
-    if (role.unit !== null) continue;
-    const symbols = quantity.units.map(({ symbol }) => symbol || 'none').join(', ');
-    return `The unit of "${column.header}" in ${fileName} isn't clear. It can be: ${symbols}.`;
+    if (role?.unit !== null) continue;
+    const symbols = findQuantity(role.source, role.channel)?.units.map((u) => u.symbol || 'none');
+    const message = symbols
+      ? `The unit of "${column.header}" in ${fileName} isn't clear. It can be: ${symbols.join(', ')}.`
+      : `${fileName} doesn't say which sensor recorded "${column.header}".`;
+    return { table, column, message };
   }
   return null;
 }

@@ -53,10 +53,11 @@ function findCandidates(allRows: string[][], delimiter: string): Candidate[] {
   });
 }
 
-/** Returns `row`, or "name (unit)" if `row` holds only the units of `names`. */
+/** Returns `row`, or "name (unit)" if the row above it, `names`, is the real header. */
 function joinUnitRow(names: string[] | undefined, row: string[]): string[] {
-  const units = row.map((cell) => cell.replace(/^[([](.*)[)\]]$/, '$1'));
-  if (!names || !units.every((unit) => unit === '' || isKnownUnit(unit))) return row;
+  const units = row.map((cell) => cell.replace(/^[([](.*)[)\]]$/, '$1').replace(/^-$/, ''));
+  const hasOnlyUnits = units.every((unit) => unit === '' || isKnownUnit(unit));
+  if (!names?.some(isTimeHeader) || (row.some(isTimeHeader) && !hasOnlyUnits)) return row;
   return names.map((name, index) => (units[index] ? `${name} (${units[index]})` : name));
 }
 

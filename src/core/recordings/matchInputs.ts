@@ -20,16 +20,13 @@ export function matchInputs(experiment: Experiment, { series }: MappedRecording)
 }
 
 /** Returns the first open question about a sensor that `experiment` uses, or `undefined`. */
-export function findProblem(
-  experiment: Experiment,
-  recording: MappedRecording,
-): string | undefined {
+function findProblem(experiment: Experiment, recording: MappedRecording): string | undefined {
   const feeds = matchInputs(experiment, recording);
   const kinds = experiment.inputs.flatMap((input) =>
     feeds.has(input.id) ? [input.kind] : getAcceptedKinds(input),
   );
   return [...kinds, ...(feeds.size === 0 ? [null] : [])]
-    .map((kind) => recording.problems.get(kind))
+    .map((kind) => recording.problems.get(kind)?.message)
     .find(Boolean);
 }
 

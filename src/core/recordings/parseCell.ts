@@ -12,9 +12,12 @@ const DATE_PATTERN = /^(\d{4})[-/](\d\d)[-/](\d\d)[T ]+/;
 /** Physics Toolbox writes a colon before the milliseconds; a spreadsheet may drop the hours. */
 const TIME_PATTERN = /^(?:(\d\d?):)?(\d\d?):(\d\d)(?:[.,:](\d+))?(?: ?(?:Z|[+-]\d\d:?\d\d))?$/;
 
-/** Removes quotes, spaces and digit-group apostrophes, and replaces a typographic minus sign. */
+/** Removes quotes, spaces and digit-group apostrophes, and writes "−1", "(1)" and "1-" as "-1". */
 function cleanNumber(cell: string): string {
-  return cell.replace(/[\s"'’]/g, '').replace(/[−–](?=.)/g, '-');
+  return cell
+    .replace(/[\s"'’]/g, '')
+    .replace(/[−–](?=.)/g, '-')
+    .replace(/^\((\d.*)\)$|^(\d.*)-$/, '-$1$2');
 }
 
 /** Returns NaN for a cell that holds no number. */

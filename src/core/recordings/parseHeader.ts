@@ -9,7 +9,6 @@ export interface ParsedHeader {
 }
 
 const BRACKETED_UNIT_PATTERN = /^(.*?)\s*[([]([^()[\]]*)[)\]]$/;
-/** Longest first, so that "a x / m/s²" keeps its whole unit. */
 const SUFFIX_SEPARATOR_PATTERN = /\s+in\s+|\s*[/,]\s*|[\s_]+/g;
 /** "With g" describes the sensor; it is no unit. */
 const GRAVITY_SUFFIX_PATTERN = /\b(with|without|mit|ohne|con|sin|avec|sans) g$/i;

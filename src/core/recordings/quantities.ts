@@ -79,20 +79,17 @@ const UNITS: Record<string, readonly Unit[]> = {
 };
 
 function listQuantities(kind: InputKind): Quantity[] {
-  if (kind === 'camera') {
+  return INPUT_KIND_DESCRIPTORS[kind].channels.flatMap(({ key, name, unit }): Quantity[] => {
+    if (kind !== 'camera' || key !== 'value') {
+      return [{ source: kind, channel: key, name, units: UNITS[unit] }];
+    }
     return CAMERA_MEASURES.filter((measure) => measure !== 'rowLuminance').map((measure) => ({
       source: kind,
       channel: measure,
       name: `Camera ${measure}`,
       units: UNITS[measure === 'hue' ? '°' : ''],
     }));
-  }
-  return INPUT_KIND_DESCRIPTORS[kind].channels.map(({ key, name, unit }) => ({
-    source: kind,
-    channel: key,
-    name,
-    units: UNITS[unit],
-  }));
+  });
 }
 
 export const QUANTITIES: readonly Quantity[] = [

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1e6;
 
 export const MAX_RECORDING_BYTES = 100 * MEGABYTE;
 /** Limits the tables that are read from a zip, together. */

@@ -42,6 +42,11 @@ export interface Recording {
   hasAppleConvention: boolean | null;
 }
 
+export interface ColumnReference {
+  table: RecordingTable;
+  column: RecordingColumn;
+}
+
 /** What a column holds. A `null` field is a question for the user. */
 export interface ColumnRole {
   source: InputKind | 'time' | null;

@@ -1,0 +1,1 @@
+export { ImportRecordingScreen as default } from '@/features/importRecording/ImportRecordingScreen';

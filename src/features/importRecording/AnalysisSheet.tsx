@@ -1,0 +1,80 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Engine } from '@/core/engine/Engine';
+import { isControlType } from '@/core/experiment/elementSchema';
+import type { Experiment, ViewDefinition } from '@/core/experiment/schema';
+import type { ExperimentFit } from '@/core/recordings/listFittingExperiments';
+import { EngineController } from '@/core/session/EngineController';
+import { useServices } from '@/services/ServicesContext';
+import { Banner } from '@/ui/Banner';
+import { ErrorText } from '@/ui/ErrorText';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { TextButton } from '@/ui/TextButton';
+import { SPACING } from '@/ui/theme';
+import { ViewBlocks } from '../views/ViewBlocks';
+import { useRecordingImport } from './useRecordingImport';
+
+interface AnalysisSheetProps {
+  fit: ExperimentFit;
+  fileName: string;
+  pauseTimes: readonly number[];
+  onClose(): void;
+}
+
+/** Asks for the values that a recording lacks, such as a pendulum's length, and imports it. */
+export function AnalysisSheet(props: AnalysisSheetProps): ReactElement {
+  const { fit, fileName, pauseTimes, onClose } = props;
+  const { experiment, feeds, limitations } = fit;
+  const { clock } = useServices();
+  const [controls] = useState(() => new EngineController(new Engine(experiment), clock));
+  const [controlsView] = useState(() => createControlsView(experiment));
+  const { progress, errorMessage, start, cancel } = useRecordingImport();
+  const hasControls = controlsView.elements.length > 0;
+
+  const footer = progress ? (
+    <>
+      <ProgressBar {...progress} />
+      <TextButton label="Cancel" variant="secondary" onPress={cancel} />
+    </>
+  ) : (
+    <>
+      {errorMessage && <ErrorText>{errorMessage}</ErrorText>}
+      <TextButton
+        label="Import"
+        onPress={() => void start({ settings: controls.run, feeds, pauseTimes, fileName })}
+      />
+    </>
+  );
+  return (
+    <Sheet title={experiment.title} onClose={onClose} footer={footer}>
+      <Text tone="secondaryText">
+        {hasControls && !progress
+          ? 'Set these as they were for the recording. You can still correct them in the saved run.'
+          : 'The recording is analysed and added to your saved runs.'}
+      </Text>
+      {limitations.length > 0 && (
+        <Banner icon={TriangleAlert} title="Partly fits" message={limitations.join('\n')} />
+      )}
+      {hasControls && !progress && (
+        <View style={styles.controls}>
+          <ViewBlocks view={controlsView} source={controls} />
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+/** Collects the controls of all views, one for each parameter. */
+function createControlsView({ views }: Experiment): ViewDefinition {
+  const controls = views.flatMap((view) => view.elements).filter(({ type }) => isControlType(type));
+  const elements = controls.filter(
+    (control) => control === controls.find((other) => other.bindings[0] === control.bindings[0]),
+  );
+  return { id: 'controls', title: '', elements };
+}
+
+// The controls bring their own cards, whose padding would double the sheet's.
+const styles = StyleSheet.create({ controls: { margin: -SPACING.lg } });

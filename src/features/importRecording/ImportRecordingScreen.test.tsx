@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { strToU8 } from 'fflate';
+import { createSwingCsv } from '@test/recordingHelpers';
+import { createTestPhone, press, renderApp } from '@test/renderApp';
+
+/** The period of a 0.5 m pendulum for g = 9.81 m/s². */
+const PERIOD_SECONDS = 2 * Math.PI * Math.sqrt(0.5 / 9.81);
+const SWING = createSwingCsv('Time (s),Gyroscope x (rad/s),y (rad/s),z (rad/s)', PERIOD_SECONDS);
+
+async function openFile(text) {
+  const phone = await createTestPhone();
+  const uri = phone.services.files.addFile({ name: 'Swing.csv', bytes: strToU8(text) });
+  return renderApp(`/import?uri=${encodeURIComponent(uri)}`, phone);
+}
+
+async function chooseExperiment(title) {
+  await press('Choose experiment');
+  await press(new RegExp(`^${title},`));
+}
+
+const countRuns = async ({ services }) =>
+  (await services.database.execute('SELECT id FROM runs')).length;
+
+it('turns an opened recording into a saved run with its result', async () => {
+  const { app } = await openFile(SWING);
+  await chooseExperiment('Pendulum');
+  await press('Import');
+
+  expect(await screen.findByText('Imported from Swing.csv')).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/run/1');
+  expect(screen.getAllByText(/^1\.41[89]/).length).toBeGreaterThan(0);
+});
+
+it('shows the skipped rows and why', async () => {
+  await openFile('time,wx\n0,1\n0,2\n0.1,3');
+  expect(await screen.findByText('Row 2: the next row has the same time.')).toBeOnTheScreen();
+});
+
+it('offers no experiment until an unclear unit is answered', async () => {
+  await openFile('time,accX,accY,accZ\n0,0,0,1\n0.1,0,0,1');
+  expect(await screen.findByRole('button', { name: 'Choose experiment' })).toBeDisabled();
+
+  await press('Answer');
+  await press('Unit: Choose');
+  await press('g', 'radio');
+  await press('Done');
+
+  expect(screen.getByRole('button', { name: 'accZ: Acceleration z in g' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose experiment' })).toBeEnabled();
+});
+
+it('lists only the experiments that the recording can feed', async () => {
+  await openFile(SWING);
+  await press('Choose experiment');
+  expect(screen.getByRole('button', { name: /^Gyroscope,/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Pressure,/ })).toBeNull();
+});
+
+it('names the cause of a refusal', async () => {
+  await openFile('Time (s),Pressure (hPa)\n');
+  expect(await screen.findByText(/no rows of numbers/)).toBeOnTheScreen();
+});
+
+it('stores nothing when the analysis is cancelled', async () => {
+  const phone = await openFile(SWING);
+  await chooseExperiment('Gyroscope');
+  // Each slice now seems to exceed its budget, so the analysis waits for the clock.
+  let seconds = 0;
+  const spy = jest.spyOn(phone.clock, 'getSeconds').mockImplementation(() => (seconds += 1));
+  await press('Import');
+  expect(screen.getByRole('progressbar', { name: 'Analysing' })).toBeOnTheScreen();
+
+  await press('Cancel');
+  spy.mockRestore();
+  await phone.advance(1);
+  expect(await countRuns(phone)).toBe(0);
+  expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@ import { getTransformSize, transformReal } from '../signal/transform';
 import { forEachSlice } from './slices';
 import type { Points, Sliced } from './types';
 
-/** Resolves up to 16,384 cycles, and takes less than one tick on the phone's interpreter. */
-const MAX_TRANSFORM_SIZE = 65_536;
+/** Resolves up to 8,192 cycles, and takes less than one tick on the phone's interpreter. */
+const MAX_TRANSFORM_SIZE = 32_768;
 /** The points fill this fraction of the transform; the rest is zero padding. */
 const FILLED_FRACTION = 0.5;
 

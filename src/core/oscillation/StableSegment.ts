@@ -1,4 +1,5 @@
 import { computeDotProduct, type Samples } from './axes';
+import { estimateDynamics } from './estimateDynamics';
 import { ExtremumTracker } from './ExtremumTracker';
 import { type Extremum, measureExtremum } from './measureExtremum';
 import type { Detection } from './PeriodDetector';
@@ -33,13 +34,13 @@ export class StableSegment {
     const isShort = times[times.length - 1] - times[0] < 3 * periodSeconds;
     const overhangSeconds = isShort ? 0.3 * periodSeconds : 0;
 
-    const scatter = ExtremumTracker.calibrateScatter(samples, start, periodSeconds);
-    const backwardTracker = new ExtremumTracker(start, periodSeconds, -1, scatter);
-    const earlier = backwardTracker.advance(samples, overhangSeconds).reverse();
+    const dynamics = estimateDynamics(samples, start, periodSeconds);
+    const backwardTracker = new ExtremumTracker(start, dynamics, -1);
+    const earlier = backwardTracker.advance(samples, { overhangSeconds }).reverse();
     // The extremum next to a disturbance shares samples with it.
     const extrema = [...earlier, start].slice(backwardTracker.isDisturbed ? 1 : 0);
-    const tracker = new ExtremumTracker(start, periodSeconds, 1, scatter);
-    extrema.push(...tracker.advance(samples, overhangSeconds));
+    const tracker = new ExtremumTracker(start, dynamics, 1);
+    extrema.push(...tracker.advance(samples, { overhangSeconds }));
 
     const repetitionCount = (extrema.length - 1) / 2;
     if (!(strength * Math.sqrt(repetitionCount) >= MIN_EVIDENCE)) return null;

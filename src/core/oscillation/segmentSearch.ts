@@ -20,6 +20,8 @@ const WINDOW_FRACTIONS = [1, 1 / 2, 1 / 4, 1 / 8, 1 / 16];
 /** The second axis finds a swing beside a stronger but irregular motion, such as slow twisting. */
 const AXIS_RANKS = [0, 0, 1];
 const MAX_SEGMENT_COUNT = 4;
+/** Once there is a result, only every nth update looks for a better oscillation. */
+const DETECTION_INTERVAL = 3;
 /** Above this a segment is not reported. */
 const MAX_RELATIVE_UNCERTAINTY = 0.03;
 /** A segment that ends above this was chance, typically the motion of a hand. */
@@ -42,21 +44,24 @@ export class WindowSearch implements SegmentSearch {
   }
 }
 
-/** Follows a few candidate segments beyond the window, with one detection per update. */
+/** Follows a few candidate segments beyond the window, with at most one detection per update. */
 export class LongestSegmentSearch implements SegmentSearch {
   private readonly detector = new PeriodDetector();
   private segments: StableSegment[] = [];
   private detectionCount = 0;
+  private updatesUntilDetection = 0;
 
   constructor(private readonly options: SearchOptions) {}
 
   update(window: Samples): StableSegment | undefined {
     this.segments = this.segments.map((segment) => segment.extend(window));
-    const detections = this.detectNext(window).filter(
+    const isDetecting = --this.updatesUntilDetection <= 0;
+    const detections = (isDetecting ? this.detectNext(window) : []).filter(
       (detection) => !this.segments.some((segment) => segment.contains(detection)),
     );
     const segments = [...this.segments, ...createSegments(window, detections, this.options)];
     const longest = selectLongest(segments);
+    if (isDetecting && longest) this.updatesUntilDetection = DETECTION_INTERVAL;
     // An ended segment stays while the window holds it, so that it is not measured again.
     const isNeeded = (segment: StableSegment): boolean =>
       !segment.hasEnded || segment.endTime > window.times[0];

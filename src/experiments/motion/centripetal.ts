@@ -1,8 +1,11 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { ACCELERATION_TIME_BUFFER, defineVectorInput, TIME_BUFFER } from './vectorInput';
 
 const rotation = defineVectorInput('gyroscope', 'rate', { rateHz: 50, timeId: 'time' });
-const acceleration = defineVectorInput('accelerometer', 'acceleration', { rateHz: 50 });
+const acceleration = defineVectorInput('accelerometer', 'acceleration', {
+  rateHz: 50,
+  timeId: 'accelerationTime',
+});
 
 /** Fast enough to stand out from the offsets, and within the range of common sensors. */
 const IS_IN_RANGE = 'rateMagnitude > 2.5 && rateMagnitude < 30 && accelerationMagnitude < 75';
@@ -33,6 +36,7 @@ export const centripetal = defineExperiment({
   buffers: [
     TIME_BUFFER,
     ...rotation.buffers,
+    ACCELERATION_TIME_BUFFER,
     ...acceleration.buffers,
     { id: 'rateSquared', name: 'Rotation rate squared, ω²', unit: '1/s²' },
     { id: 'angularAcceleration', name: 'Angular acceleration', unit: 'rad/s²' },

@@ -1,4 +1,5 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
+import { ACCELERATION_TIME_BUFFER, TIME_BUFFER } from './vectorInput';
 
 /** The gas constant of dry air divided by g, in m/K. */
 const SCALE_HEIGHT_PER_KELVIN = 29.27;
@@ -30,7 +31,7 @@ export const elevator = defineExperiment({
     },
   ],
   buffers: [
-    { id: 'time', name: 'Time', unit: 's' },
+    TIME_BUFFER,
     { id: 'pressure', name: 'Pressure', unit: 'hPa' },
     { id: 'temperatureCelsius', name: 'Air temperature', unit: '°C', initialValue: 15 },
     { id: 'startPressure', name: 'Pressure at the start', unit: 'hPa' },
@@ -39,7 +40,7 @@ export const elevator = defineExperiment({
     { id: 'heightRate', name: 'Vertical speed, unsmoothed', unit: 'm/s' },
     { id: 'verticalSpeed', name: 'Vertical speed', unit: 'm/s' },
     { id: 'status', name: 'Status' },
-    { id: 'accelerationTime', name: 'Time of acceleration', unit: 's' },
+    ACCELERATION_TIME_BUFFER,
     { id: 'accelerationMagnitude', name: 'Acceleration with gravity', unit: 'm/s²' },
     { id: 'startTime', name: 'Time of the first acceleration', unit: 's' },
     { id: 'restSample', name: 'Acceleration at the start', unit: 'm/s²' },

@@ -1,12 +1,17 @@
 import { defineExperiment } from '../defineExperiment';
 import { defineThreeAxisSensor } from './threeAxisSensor';
-import { defineVectorInput } from './vectorInput';
+import { ACCELERATION_TIME_BUFFER, defineVectorInput } from './vectorInput';
 
 const field = defineThreeAxisSensor('magnetometer', 'field', 'Magnetic field');
 const fieldIds = ['fieldX', 'fieldY', 'fieldZ'];
 const [graphView, , tableView] = field.views;
 // Only the compass needs the direction of gravity, so the run keeps just its latest values.
-const gravity = defineVectorInput('accelerometer', 'acceleration', { rateHz: 25, maxLength: 100 });
+const GRAVITY_LENGTH = 100;
+const gravity = defineVectorInput('accelerometer', 'acceleration', {
+  rateHz: 25,
+  timeId: 'accelerationTime',
+  maxLength: GRAVITY_LENGTH,
+});
 
 export const magnetometer = defineExperiment({
   id: 'magnetometer',
@@ -26,7 +31,12 @@ export const magnetometer = defineExperiment({
       'The Earth’s field is between 25 and 65 µT. It points north, and in Europe and North America also steeply into the ground. A compass needs only the level part, so the app uses gravity to take out the tilt of the phone. Magnetic north differs from north on a map by a few degrees in most places.',
   },
   inputs: [...field.inputs, gravity.input],
-  buffers: [...field.buffers, { id: 'heading', name: 'Heading', unit: '°' }, ...gravity.buffers],
+  buffers: [
+    ...field.buffers,
+    { id: 'heading', name: 'Heading', unit: '°' },
+    { ...ACCELERATION_TIME_BUFFER, maxLength: GRAVITY_LENGTH },
+    ...gravity.buffers,
+  ],
   steps: [{ op: 'heading', inputs: [...fieldIds, ...gravity.axisIds], outputs: ['heading'] }],
   views: [
     {

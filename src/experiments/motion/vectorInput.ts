@@ -14,12 +14,18 @@ export interface VectorInput {
 
 interface VectorInputOptions {
   rateHz: number;
-  /** Without it the time is not recorded, as for the second sensor of an experiment. */
-  timeId?: string;
+  /** Id of the time buffer, which the caller defines. */
+  timeId: string;
   maxLength?: number;
 }
 
 export const TIME_BUFFER: BufferSource = { id: 'time', name: 'Time', unit: 's' };
+/** For an accelerometer that is the second sensor of an experiment. */
+export const ACCELERATION_TIME_BUFFER: BufferSource = {
+  id: 'accelerationTime',
+  name: 'Accelerometer time',
+  unit: 's',
+};
 
 /** Defines a three-axis input whose buffer ids are `idPrefix` followed by X, Y, Z and Magnitude. */
 export function defineVectorInput(
@@ -39,7 +45,7 @@ export function defineVectorInput(
       id: kind,
       kind,
       rateHz,
-      outputs: { ...(timeId && { t: timeId }), x, y, z, magnitude },
+      outputs: { t: timeId, x, y, z, magnitude },
     },
     buffers,
     axisIds: [x, y, z],

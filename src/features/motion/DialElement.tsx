@@ -1,1 +1,0 @@
-export { DrawingCard as DialElement } from './DrawingCard';

@@ -1,1 +1,0 @@
-export { DrawingCard as VectorElement } from './DrawingCard';

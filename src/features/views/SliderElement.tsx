@@ -24,7 +24,8 @@ export function SliderElement(props: ElementProps): ReactElement {
   useElementVersion(props);
   /** The field's text while it is being edited or is invalid. */
   const [typedText, setTypedText] = useState<string | null>(null);
-  const [isEditing, setIsEditing] = useState(false);
+  /** The value from before the field got the focus; `null` while it is not being edited. */
+  const [valueBeforeEdit, setValueBeforeEdit] = useState<number | null>(null);
   /** The thumb's position at the start of a drag. A `value` that follows a drag makes it jitter. */
   const [dragStartPosition, setDragStartPosition] = useState<number | null>(null);
 
@@ -45,7 +46,9 @@ export function SliderElement(props: ElementProps): ReactElement {
   }
 
   function endEditing(): void {
-    setIsEditing(false);
+    // A prefix of an invalid number, such as the 2 of 25, must not stay in effect.
+    if (isInvalid && valueBeforeEdit !== null) setValue(valueBeforeEdit);
+    setValueBeforeEdit(null);
     if (!isInvalid || typedText === '') setTypedText(null);
   }
 
@@ -65,7 +68,7 @@ export function SliderElement(props: ElementProps): ReactElement {
           label={unit ? `${label} in ${unit}` : label}
           value={typedText ?? valueText}
           onChangeText={changeText}
-          onFocus={() => setIsEditing(true)}
+          onFocus={() => setValueBeforeEdit(value)}
           onBlur={endEditing}
           keyboardType={min < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
           returnKeyType="done"
@@ -97,7 +100,7 @@ export function SliderElement(props: ElementProps): ReactElement {
         thumbSize={24}
         style={styles.slider}
       />
-      {isInvalid && !isEditing ? (
+      {isInvalid && valueBeforeEdit === null ? (
         <ErrorText>
           {`Enter a number from ${formatNumber(min, scale.decimals)} to ${formatNumber(max, scale.decimals)}. Still using ${valueText}.`}
         </ErrorText>

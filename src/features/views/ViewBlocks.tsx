@@ -7,8 +7,7 @@ import type { RunSource } from '@/core/session/RunSource';
 import { SPACING, WIDE_LAYOUT_WIDTH } from '@/ui/theme';
 import { CameraElement } from '../camera/CameraElement';
 import { GraphElement } from '../graph/GraphElement';
-import { DialElement } from '../motion/DialElement';
-import { VectorElement } from '../motion/VectorElement';
+import { DrawingCard } from '../motion/DrawingCard';
 import { SpectrogramElement } from '../sound/SpectrogramElement';
 import { ButtonElement, DropdownElement, ToggleElement } from './ChoiceElements';
 import type { ElementProps } from './ElementProps';
@@ -27,8 +26,8 @@ const ELEMENT_COMPONENTS: Record<ElementType, ComponentType<ElementProps>> = {
   button: ButtonElement,
   info: InfoElement,
   spectrogram: SpectrogramElement,
-  vector: VectorElement,
-  dial: DialElement,
+  vector: DrawingCard,
+  dial: DrawingCard,
   table: TableElement,
   camera: CameraElement,
 };

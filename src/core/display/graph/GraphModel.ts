@@ -48,7 +48,7 @@ export class GraphModel {
   constructor(private readonly element: ViewElement) {}
 
   /** `columnCount` is the plot's width in points. */
-  getData(run: Pick<RunData, 'buffers'>, columnCount: number, viewport: Viewport = {}): GraphData {
+  getData(run: RunData, columnCount: number, viewport: Viewport = {}): GraphData {
     const { element } = this;
     const traces = getTraces(element, run);
     const { isTimeAxis } = traces[0];
@@ -62,6 +62,10 @@ export class GraphModel {
       colorIndex: (element.colorIndex ?? 0) + index,
       ...decimateTrace(trace, { columnCount, xRange, isLogX }),
     }));
+
+    if (isTimeAxis && element.graphStyle === 'steps') {
+      for (const points of series) holdLastValue(points, run.durationSeconds);
+    }
 
     const levels = getBoundValues(element.levelBindings, run);
     const [slope = NaN, intercept = 0] = getBoundValues(element.lineBindings, run);
@@ -96,16 +100,24 @@ export class GraphModel {
     };
   }
 
-  private getFixedXRange(traces: readonly Trace[], run: Pick<RunData, 'buffers'>): Range | null {
+  private getFixedXRange(traces: readonly Trace[], run: RunData): Range | null {
     const { xMin, xMaxBinding, windowSeconds } = this.element;
     const [xMax = this.element.xMax] = getBoundValues(xMaxBinding ? [xMaxBinding] : [], run);
     if (windowSeconds === 0 || !traces[0].isTimeAxis) return toRange(xMin, xMax);
     const lastTimes = traces
       .filter((trace) => trace.endIndex > trace.startIndex)
       .map((trace) => trace.getX(trace.endIndex - 1));
+    if (this.element.graphStyle === 'steps') lastTimes.push(run.durationSeconds);
     const endTime = Math.max(windowSeconds, ...lastTimes);
     return [endTime - windowSeconds, endTime];
   }
+}
+
+/** A sensor that reports only changes still has its last value at `endTime`. */
+function holdLastValue({ x, y }: Points, endTime: number): void {
+  if (x.length === 0) return;
+  x.push(endTime);
+  y.push(y[y.length - 1]);
 }
 
 function toRange(min: number, max: number): Range | null {

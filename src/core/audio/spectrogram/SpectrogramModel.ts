@@ -10,7 +10,7 @@ import { type ColumnScale, computeColumn, ROW_COUNT } from './computeColumn';
 const MIN_TIME_SPAN_SECONDS = 5;
 /** An automatic frequency axis ignores changes below this fraction, such as a jittering rate. */
 const AXIS_TOLERANCE = 0.03;
-/** The widest ratio of a logarithmic axis whose range starts at 0. */
+/** The ratio of a logarithmic axis if its range and the frames start at 0. */
 const MAX_LOG_RATIO = 200;
 const EMPTY_RANGE: Range = [0, 1];
 
@@ -69,9 +69,11 @@ export class SpectrogramModel {
     const { xMin, xMax, xMaxBinding, logXBinding } = this.element;
     const [boundMax = xMax] = getBoundValues(xMaxBinding ? [xMaxBinding] : [], run);
     const [isLog] = getBoundValues(logXBinding ? [logXBinding] : [], run);
-    const [min, max] = xMin < boundMax ? [xMin, boundMax] : this.fitYRange(lastFrame);
+    const frameRange = this.fitYRange(lastFrame);
+    const [min, max] = xMin < boundMax ? [xMin, boundMax] : frameRange;
     if (!isLog || max <= 0) return { domain: [min, max], isLog: false };
-    return { domain: [min > 0 ? min : max / MAX_LOG_RATIO, max], isLog: true };
+    const logMin = [min, frameRange[0]].find((value) => value > 0 && value < max);
+    return { domain: [logMin ?? max / MAX_LOG_RATIO, max], isLog: true };
   }
 
   private fitYRange(frame: Frame | undefined): Range {

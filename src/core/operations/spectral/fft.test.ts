@@ -104,6 +104,16 @@ describe('fft', () => {
     expect(Math.max(...getValues(engine, 'frequency'))).toBeLessThanOrEqual(30);
   });
 
+  it('transforms an array over its own axis', () => {
+    const engine = createTestEngine([
+      { op: 'trigger', inputs: ['a'], outputs: ['piece'], params: { durationSeconds: 2 } },
+      { op: 'fft', inputs: ['piece'], outputs: ['', '', 'peak'] },
+    ]);
+    const times = createTimes(500, 100);
+    feedValues(engine, 'a', times, sampleSine(times, 7.7));
+    expect(getLastValue(engine, 'peak')).toBeCloseTo(7.7, 2);
+  });
+
   it('gives white noise a prominence below 15 dB', () => {
     const random = new Random(2);
     const times = createTimes(1000, 100);

@@ -1,7 +1,9 @@
+import { getOptionValues } from '../display/readouts';
+import type { ViewElement } from '../experiment/elementSchema';
 import type { ExperimentPlan, ValidationIssue } from '../experiment/plan';
 import { checkExperiment } from '../experiment/validateExperiment';
 import { listBufferIds } from './bufferChoices';
-import { getVisibleNames } from './bufferEdits';
+import { findBuffer, getVisibleNames } from './bufferEdits';
 import type { Draft, DraftPart } from './draft';
 import { findSimilarName } from './formulaText';
 import { listUnknownVariables } from './stepEdits';
@@ -26,9 +28,9 @@ export function checkDraft(draft: Draft): DraftCheck {
     part: findPart(draft, issue.path),
     message: rewordIssue(draft, issue),
   }));
-  for (const { id, type, label, options } of listElements(draft)) {
-    if (type !== 'info' || label.trim() !== '' || options.length > 0) continue;
-    issues.push({ part: { type: 'element', id }, message: 'Write the text to show.' });
+  for (const element of listElements(draft)) {
+    const message = findElementMistake(draft, element);
+    if (message) issues.push({ part: { type: 'element', id: element.id }, message });
   }
   if (listElements(draft).length === 0) {
     const message = 'Add something to show, such as a graph or a value.';
@@ -55,11 +57,28 @@ export function findPart(draft: Draft, path: ValidationIssue['path']): DraftPart
   return { type: 'element', id: draft.views[index].elements[elementIndex].id };
 }
 
+/** Finds what a file may contain, but is a slip when it is entered in the editor. */
+function findElementMistake(draft: Draft, element: ViewElement): string | null {
+  const { type, label, options, min, max, bindings } = element;
+  if (type === 'info' && label.trim() === '' && options.length === 0) {
+    return 'Write the text to show.';
+  }
+  const startValue = findBuffer(draft, bindings[0])?.initialValue ?? null;
+  if (startValue === null) return null;
+  if (type === 'slider' && min < max && (startValue < min || startValue > max)) {
+    return `"Starts at" must be from ${min} to ${max}.`;
+  }
+  if (type === 'dropdown' && !getOptionValues(element).includes(startValue)) {
+    return '"Starts at" must be the number of one of the choices.';
+  }
+  return null;
+}
+
 /** The message is shown on the part itself, so it does not need the part's number. */
 function rewordIssue(draft: Draft, { path: [listName, index], message }: ValidationIssue): string {
   const localMessage = message
     .replace(/^Step \d+: /, '')
-    .replace(/^(Step|Input|Item) \d+( of view \d+| \(.*?\))?/, (_, noun: string) => {
+    .replace(/^(Step|Input|Item) \d+( of view \d+| \(.*?\)+)?/, (_, noun: string) => {
       return `This ${noun.toLowerCase()}`;
     });
   if (listName !== 'steps' || typeof index !== 'number') return localMessage;

@@ -7,7 +7,7 @@ import { ELEMENT_TYPE_NAMES, getViewName, listElements } from './viewEdits';
 
 const MAX_LABEL_LENGTH = 40;
 
-/** Names a part of the draft in the user's words, such as "Step 2 (Maximum)". */
+/** Names a part of the draft in the user's words, such as "Step 2: Maximum". */
 export function describePart(draft: Draft, { type, id }: DraftPart): string {
   switch (type) {
     case 'input': {
@@ -16,7 +16,7 @@ export function describePart(draft: Draft, { type, id }: DraftPart): string {
     }
     case 'step': {
       const index = draft.steps.findIndex((step) => step.id === id);
-      return `Step ${index + 1} (${findOperation(draft.steps[index]?.op)?.name ?? 'unknown'})`;
+      return `Step ${index + 1}: ${findOperation(draft.steps[index]?.op)?.name ?? 'unknown'}`;
     }
     case 'view': {
       const view = draft.views.find((candidate) => candidate.id === id);

@@ -4,10 +4,12 @@ import { CONSTANTS } from '../formula/columnFunctions';
 type VisibleNames = ReadonlyMap<string, string>;
 
 /** jsep treats every character from U+0080 on as a letter. */
-const IDENTIFIER = '[A-Za-z_$\\u0080-\\uffff][\\w$\\u0080-\\uffff]*';
-const IDENTIFIER_END = '(?![\\w$\\u0080-\\uffff])';
+const WORD = '[\\w$\\u0080-\\uffff]+';
+/** Two words in a row are never valid arithmetic, so together they are one name. */
+const PHRASE = `(?!\\d)${WORD}(?: ${WORD})*`;
 const NUMBER = '(?:\\d+\\.?\\d*|\\.\\d+)(?:[eE][+-]?\\d+)?';
-const IDENTIFIER_PATTERN = new RegExp(`^${IDENTIFIER}$`);
+const PHRASE_PATTERN = new RegExp(`^${PHRASE}$`);
+const TOKEN_PATTERN = new RegExp(`\\[([^\\]]*)\\]|${NUMBER}|(${PHRASE})(\\s*\\()?`, 'g');
 const LITERAL_NAMES = ['true', 'false', 'null', 'this'];
 const TYPOGRAPHIC_OPERATORS: Record<string, string> = {
   '×': '*',
@@ -18,38 +20,42 @@ const TYPOGRAPHIC_OPERATORS: Record<string, string> = {
   '³': '^3',
 };
 
-/** Returns how a variable is written in a formula: bare if possible, and otherwise in `[ ]`. */
+/** Returns how a visible name is typed in a formula: bare if possible, and otherwise in `[ ]`. */
 export function quoteName(name: string): string {
   const isReserved = CONSTANTS.has(name) || LITERAL_NAMES.includes(name);
   const hasOperator = [...name].some((character) => character in TYPOGRAPHIC_OPERATORS);
-  return IDENTIFIER_PATTERN.test(name) && !isReserved && !hasOperator ? name : `[${name}]`;
+  return PHRASE_PATTERN.test(name) && !isReserved && !hasOperator ? name : `[${name}]`;
 }
 
 /** Replaces the buffer ids in a stored formula with their visible names. */
 export function convertToVisibleFormula(expression: string, names: VisibleNames): string {
-  return replaceVariables(expression, [], (id) => names.get(id) ?? id);
+  return replaceVariables(expression, (id) => quoteName(names.get(id) ?? id));
 }
 
 /**
- * Replaces the visible names in a typed formula with buffer ids. Names of several words need no
- * brackets, and letter case matters only between otherwise equal names. Unknown names stay.
+ * Replaces the visible names in a typed formula with buffer ids. Letter case matters only between
+ * otherwise equal names. Unknown names stay.
  */
 export function convertToStoredFormula(text: string, names: VisibleNames): string {
   const entries = [...names];
   const plainText = text.replace(/\[[^\]]*\]|[×·÷−²³]/g, (t) => TYPOGRAPHIC_OPERATORS[t] ?? t);
-  const phrases = [...names.values()].filter((name) => /^[^\d\s]\S*( \S+)+$/.test(name));
-  return replaceVariables(plainText, phrases, (typedName) => {
+  return replaceVariables(plainText, (typedName) => {
     const entry =
       entries.find(([, name]) => name === typedName) ??
       entries.find(([, name]) => name.toLowerCase() === typedName.toLowerCase());
-    return entry?.[0] ?? typedName;
+    return quoteId(entry?.[0] ?? typedName);
   });
+}
+
+/** Replaces the variables of a stored formula that are keys of `newIds`. */
+export function renameVariables(expression: string, newIds: ReadonlyMap<string, string>): string {
+  return replaceVariables(expression, (id) => quoteId(newIds.get(id) ?? id));
 }
 
 /** Lists the variables in order of appearance, also if the formula has a syntax error. */
 export function listVariables(expression: string): string[] {
   const variables = new Set<string>();
-  replaceVariables(expression, [], (name) => {
+  replaceVariables(expression, (name) => {
     variables.add(name);
     return name;
   });
@@ -66,23 +72,16 @@ export function findSimilarName(name: string, candidates: readonly string[]): st
   return candidates.find((c) => name.length >= 3 && c.toLowerCase().includes(typedName));
 }
 
-function replaceVariables(
-  text: string,
-  phrases: readonly string[],
-  getReplacement: (name: string) => string,
-): string {
-  const bareNames = [...phrases]
-    .filter((phrase) => !/[-+*/^%<>=!&|?:,()]/.test(phrase))
-    .sort((a, b) => b.length - a.length)
-    .map((phrase) => phrase.replace(/[.${}\\]/g, '\\$&') + IDENTIFIER_END);
-  const pattern = new RegExp(
-    `\\[([^\\]]*)\\]|${NUMBER}|(${[...bareNames, IDENTIFIER].join('|')})(\\s*\\()?`,
-    'gi',
-  );
-  return text.replace(pattern, (token, quotedName?: string, bareName?: string, call?: string) => {
-    const isVariable = bareName !== undefined && !call && !CONSTANTS.has(bareName);
-    const name = isVariable ? bareName : quotedName;
-    return name === undefined ? token : quoteName(getReplacement(name));
+/** The parser needs brackets around a name of several words. */
+function quoteId(id: string): string {
+  return id.includes(' ') ? `[${id}]` : quoteName(id);
+}
+
+function replaceVariables(text: string, getReplacement: (name: string) => string): string {
+  return text.replace(TOKEN_PATTERN, (token, quoted?: string, bare?: string, call?: string) => {
+    const isVariable = bare !== undefined && !call && !CONSTANTS.has(bare);
+    const name = isVariable ? bare : quoted;
+    return name === undefined ? token : getReplacement(name);
   });
 }
 

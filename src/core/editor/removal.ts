@@ -4,7 +4,7 @@ import type { StepDefinition } from '../experiment/schema';
 import { getParameterBuffers, getVisibleNames } from './bufferEdits';
 import { describePart } from './describePart';
 import type { Draft, DraftPart } from './draft';
-import { convertToVisibleFormula } from './formulaText';
+import { renameVariables } from './formulaText';
 import { listElements, mapElements } from './viewEdits';
 
 export interface Removal {
@@ -96,7 +96,7 @@ function unlinkStep(step: StepDefinition, removedNames: Map<string, string>): St
   const outputs = clearRemoved(step.outputs);
   if (step.op !== 'formula') return { ...step, outputs, inputs: clearRemoved(step.inputs) };
   if (!step.inputs.some((id) => removedNames.has(id))) return { ...step, outputs };
-  const expression = convertToVisibleFormula(String(step.params.expression), removedNames);
+  const expression = renameVariables(String(step.params.expression), removedNames);
   const inputs = step.inputs.filter((id) => !removedNames.has(id));
   return { ...step, outputs, inputs, params: { expression } };
 }

@@ -133,7 +133,8 @@ function bindNewElement(draft: Draft, type: ElementType): [Draft, Partial<ViewEl
     if (columnId) return [draft, { label: 'Keep this point', bindings: [columnId] }];
   }
   if (['slider', 'dropdown', 'toggle', 'button'].includes(type)) {
-    const initialValue = type === 'slider' ? 1 : 0;
+    // Without an initial value, a dropdown starts at its first choice and the others at 0.
+    const initialValue = type === 'slider' ? 1 : null;
     const [withBuffer, id] = addBuffer(draft, { name: ELEMENT_TYPE_NAMES[type], initialValue });
     return [withBuffer, { bindings: [id] }];
   }

@@ -62,13 +62,15 @@ function planStep(builder: PlanBuilder, index: number): PlannedStep | null {
 
 function resolveOperands(builder: PlanBuilder, index: number): BufferInfo[] | null {
   const subject = `Step ${index + 1}`;
-  const operands = builder.experiment.steps[index].inputs.map((operand, operandIndex) => {
+  const { op, inputs } = builder.experiment.steps[index];
+  const operands = inputs.map((operand, operandIndex) => {
     const path = ['steps', index, 'inputs', operandIndex];
     if (!builder.hasBuffer(operand) && parseConstant(operand) !== null) {
       return { ...PARAMETER_INFO, maxLength: 0 };
     }
     if (operand === '') {
-      builder.addIssue(path, `${subject} needs data or a number for input ${operandIndex + 1}.`);
+      const portName = findOperation(op)?.inputs[operandIndex]?.name ?? `Input ${operandIndex + 1}`;
+      builder.addIssue(path, `${subject} has nothing chosen for "${portName}".`);
       return undefined;
     }
     if (!builder.checkReference(operand, path, subject)) return undefined;

@@ -26,7 +26,7 @@ export function readExperimentFile(bytes: Uint8Array): ExperimentFileResult {
 }
 
 function parseJson(bytes: Uint8Array): unknown {
-  // strFromU8 uses TextDecoder, which removes a byte order mark.
+  // trim also removes a byte order mark.
   const text = strFromU8(bytes).trim();
   if (text === '') throw new RefusalError(REFUSALS.empty);
   if (PHYPHOX_PATTERN.test(text)) throw new RefusalError(REFUSALS.phyphox);

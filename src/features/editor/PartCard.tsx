@@ -58,7 +58,7 @@ export function PartCard(props: PartCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingBottom: SPACING.sm, gap: 0 },
+  card: { padding: 0, paddingBottom: SPACING.md, gap: 0 },
   button: { gap: 10, padding: SPACING.lg, paddingBottom: SPACING.sm, borderRadius: RADIUS.lg },
   header: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ export function useRemoval(): [RequestRemoval, confirmation: ReactElement | null
       title={`Delete ${pending.name}?`}
       message={[
         'It is used by:',
-        ...pending.dependentNames.map((name) => `•  ${name}`),
+        ...[...new Set(pending.dependentNames)].map((name) => `•  ${name}`),
         '\nYou will need to choose other data there.',
       ].join('\n')}
       actions={[

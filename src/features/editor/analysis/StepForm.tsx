@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { filterByKind, listBufferIds } from '@/core/editor/bufferChoices';
+import { findBuffer } from '@/core/editor/bufferEdits';
 import { addOutput, getOutputPorts, updateStep } from '@/core/editor/stepEdits';
 import type { StepDefinition } from '@/core/experiment/schema';
 import { findOperation } from '@/core/operations/registry';
 import type { InputPort } from '@/core/operations/types';
 import { Text } from '@/ui/Text';
 import { useEditor } from '../EditorContext';
+import { BufferFields } from '../fields/BufferFields';
 import { FieldGroup } from '../fields/FieldGroup';
 import { AddEntryButton, RemovableRow, replaceEntry } from '../fields/ListField';
 import { OperandField } from '../fields/OperandField';
@@ -17,7 +19,7 @@ export function StepForm({ step }: { step: StepDefinition }): ReactElement | nul
   const { draft } = useEditor();
   const operation = findOperation(step.op);
   if (!operation) return null;
-  const outputPorts = getOutputPorts(step);
+  const firstBuffer = findBuffer(draft, step.outputs[0]);
   const isFormula = step.op === 'formula';
   const parameterFields = operation.parameters.map((parameter) => (
     <ParameterField key={parameter.key} step={step} parameter={parameter} />
@@ -29,17 +31,22 @@ export function StepForm({ step }: { step: StepDefinition }): ReactElement | nul
       {!isFormula && parameterFields.length > 0 && (
         <FieldGroup title="Settings">{parameterFields}</FieldGroup>
       )}
-      <FieldGroup title={outputPorts.length > 1 ? 'Results' : 'Result'}>
-        {outputPorts.map(({ name }, index) => (
-          <OutputField
-            key={index}
-            portName={name}
-            bufferId={step.outputs[index] ?? null}
-            addOutput={() => addOutput(draft, step.id, index)}
-            isInitiallyExpanded={operation.outputs.length === 1}
-          />
-        ))}
-      </FieldGroup>
+      {operation.outputs.length === 1 && firstBuffer ? (
+        <FieldGroup title="Result">
+          <BufferFields buffer={firstBuffer} />
+        </FieldGroup>
+      ) : (
+        <FieldGroup title="Results">
+          {getOutputPorts(step).map(({ name }, index) => (
+            <OutputField
+              key={index}
+              portName={name}
+              bufferId={step.outputs[index] ?? null}
+              addOutput={() => addOutput(draft, step.id, index)}
+            />
+          ))}
+        </FieldGroup>
+      )}
     </>
   );
 }

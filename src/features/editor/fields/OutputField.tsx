@@ -18,14 +18,12 @@ interface OutputFieldProps {
   /** Empty or `null` while the output is switched off. */
   bufferId: string | null;
   addOutput(): Draft;
-  isInitiallyExpanded?: boolean;
 }
 
 /** Switches one output on or off, and edits its buffer. */
-export function OutputField(props: OutputFieldProps): ReactElement {
-  const { portName, bufferId, addOutput, isInitiallyExpanded = false } = props;
+export function OutputField({ portName, bufferId, addOutput }: OutputFieldProps): ReactElement {
   const { draft, names, edit } = useEditor();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [requestRemoval, confirmation] = useRemoval();
   const buffer = findBuffer(draft, bufferId);
   const name = (buffer && names.get(buffer.id)) ?? portName;

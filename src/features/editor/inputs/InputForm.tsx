@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DEFAULT_REGION_PERCENT } from '@/core/camera/cameraInput';
 import { filterByKind, listBufferIds } from '@/core/editor/bufferChoices';
 import {
   addChannel,
@@ -18,11 +19,13 @@ import { OperandField } from '../fields/OperandField';
 import { OutputField } from '../fields/OutputField';
 
 const RATE_LIMITS = { min: 0.01, max: 1000 };
-const CAMERA_REGION = { min: 10, max: 100, defaultValue: 100, unit: '%' };
+const CAMERA_REGION = { min: 10, max: 100, unit: '%' };
 
 export function InputForm({ input }: { input: InputDefinition }): ReactElement {
   const { draft, plan, edit } = useEditor();
   const { id, kind } = input;
+  const defaultRegionPercent =
+    input.cameraMeasure === 'rowLuminance' ? CAMERA_REGION.max : DEFAULT_REGION_PERCENT;
   return (
     <>
       {kind === 'camera' && (
@@ -38,9 +41,9 @@ export function InputForm({ input }: { input: InputDefinition }): ReactElement {
           />
           <OperandField
             label="Central region"
-            operand={input.cameraRegion ?? String(CAMERA_REGION.defaultValue)}
+            operand={input.cameraRegion ?? String(defaultRegionPercent)}
             bufferIds={filterByKind(listBufferIds(draft), plan, ['parameter'])}
-            constant={CAMERA_REGION}
+            constant={{ ...CAMERA_REGION, defaultValue: defaultRegionPercent }}
             setOperand={(current, cameraRegion) => updateInput(current, id, { cameraRegion })}
           />
         </>

@@ -82,7 +82,7 @@ function getBindingLabels({ type, coordFormat, dialStyle }: ViewElement): string
     case 'vector':
       return ['x', 'y', 'z'];
     case 'dial':
-      return dialStyle === 'level' ? ['Sideways tilt', 'Forward tilt'] : ['Show', 'Second value'];
+      return dialStyle === 'level' ? ['Sideways tilt', 'Forward tilt'] : ['Show'];
     case 'table':
       return listLabels(maxCount, (i) => `Column ${i + 1}`);
     case 'button':

@@ -22,9 +22,10 @@ interface ElementPreviewProps {
 
 /** An element as the run screen draws it, below a bar with its actions. */
 export function ElementPreview({ element, index, count }: ElementPreviewProps): ReactElement {
-  const { draft, issues, preview, openPart } = useEditor();
+  const { draft, plan, issues, preview, openPart } = useEditor();
   const part = { type: 'element', id: element.id } as const;
   const hasErrors = getPartMessages(issues, part).length > 0;
+  const isPlanned = preview !== null && element.bindings.every((id) => plan.buffers.has(id));
   // The preview lags behind the draft, and its own copy of the element matches its buffers.
   const previewView = useMemo(() => {
     const elements = preview ? listElements(preview.run.experiment) : [];
@@ -58,7 +59,7 @@ export function ElementPreview({ element, index, count }: ElementPreviewProps): 
           <PartErrors part={part} />
           {!hasErrors && (
             <Text variant="caption" tone="secondaryText">
-              The preview appears when the steps before it work.
+              {isPlanned ? 'Updating the preview…' : 'The preview appears when its step works.'}
             </Text>
           )}
         </Card>

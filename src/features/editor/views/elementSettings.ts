@@ -197,12 +197,28 @@ export const ELEMENT_SETTINGS: Record<
       },
     ],
     more: [
+      {
+        ...RANGE,
+        label: 'Darkest value',
+        maxLabel: 'Brightest value',
+        caption: AUTOMATIC_RANGE_CAPTION,
+      },
+      { type: 'parameterBinding', key: 'logXBinding', label: 'Switch for a logarithmic axis' },
       X_MAX_BINDING,
+      UNIT,
       { type: 'text', key: 'xUnit', label: 'Unit of the frequency axis' },
       CAPTION,
     ],
   },
-  vector: { main: [LABEL], more: [DECIMALS, UNIT, CAPTION] },
+  vector: {
+    main: [LABEL],
+    more: [
+      { type: 'number', key: 'max', label: 'Value of a full-length arrow', min: 0 },
+      DECIMALS,
+      UNIT,
+      CAPTION,
+    ],
+  },
   dial: {
     main: [
       LABEL,

@@ -1,7 +1,7 @@
 import { type Clock, yieldToEventLoop } from './Clock';
 
 /** A long task yields to the event loop once it has held the thread for this long. */
-export const SLICE_BUDGET_SECONDS = 0.03;
+const SLICE_BUDGET_SECONDS = 0.03;
 
 /**
  * Runs a generator without blocking the thread. Resolves to its result, or to `null` if `signal`

@@ -104,7 +104,7 @@ describe('streams on different clocks', () => {
     expect(getValues(engine, 'sum')).toEqual([11, 12]);
   });
 
-  it('gives the same result for any interleaving of the two inputs', () => {
+  it('gives the same result for any interleaving of the two inputs', async () => {
     const times = { a: createTimes(60, 20), b: createTimes(21, 7) };
     const runInOrder = (order) => {
       const engine = createTestEngine([SUM_STEP], { maxLengths: { a: 2, b: 1 } });
@@ -118,7 +118,7 @@ describe('streams on different clocks', () => {
     };
     const expected = runInOrder([]);
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(fc.tuple(fc.constantFrom('a', 'b'), fc.nat(12))), (order) => {
         expect(runInOrder(order)).toEqual(expected);
       }),

@@ -7,7 +7,7 @@ import { TIME_CHANNEL } from '../experiment/inputKinds';
 import type { ExperimentPlan } from '../experiment/plan';
 import type { BufferDefinition, Experiment } from '../experiment/schema';
 
-export const SPECTROGRAM_HISTORY_LENGTH = 150;
+const SPECTROGRAM_HISTORY_LENGTH = 150;
 
 /** Creates the empty buffers of a run, in the order of `experiment.buffers`. */
 export function createBuffers(

@@ -20,9 +20,9 @@ function createTrace(times, values) {
 describe('viewport', () => {
   const zoom = (shown, factor, focus) => ({ type: 'zoom', axis: 'x', shown, factor, focus });
 
-  it('keeps the focus point fixed while zooming', () => {
+  it('keeps the focus point fixed while zooming', async () => {
     const unit = fc.double({ min: 0, max: 1, noNaN: true });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.double({ min: 0.1, max: 10, noNaN: true }), unit, (factor, focus) => {
         const [min, max] = reduceViewport(INITIAL_VIEWPORT, zoom(SHOWN, factor, focus)).xDomain;
         expect(min + focus * (max - min)).toBeCloseTo(10 * focus, 9);
@@ -39,12 +39,12 @@ describe('viewport', () => {
     expect(actual.xDomain).toEqual([expect.closeTo(10), expect.closeTo(1000)]);
   });
 
-  it('keeps the domain finite and non-empty after any gestures', () => {
+  it('keeps the domain finite and non-empty after any gestures', async () => {
     const action = fc.oneof(
       fc.tuple(fc.double(), fc.double()).map(([factor, focus]) => zoom(SHOWN, factor, focus)),
       fc.double().map((fraction) => ({ type: 'pan', axis: 'x', shown: SHOWN, fraction })),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(action), (actions) => {
         const [min, max] = actions.reduce(reduceViewport, INITIAL_VIEWPORT).xDomain ?? [0, 1];
         expect(Number.isFinite(max - min) && min < max).toBe(true);

@@ -16,14 +16,14 @@ function getMarkerCenter({ shapes }) {
   return { x: left + radius, y };
 }
 
-it('yields only finite coordinates, whatever the values and ranges', () => {
+it('yields only finite coordinates, whatever the values and ranges', async () => {
   const values = fc.oneof(
     fc.double(),
     fc.constantFrom(0, NaN),
     fc.integer({ min: -400, max: 400 }),
   );
   const limits = fc.double({ noNaN: true, noDefaultInfinity: true });
-  fc.assert(
+  await fc.assert(
     fc.property(values, values, values, limits, limits, (a, b, c, min, max) => {
       const options = { ...FORMAT, min, max };
       const drawings = [

@@ -51,7 +51,7 @@ function gatherValues({ storage, storageOffset }: Series, indices: readonly numb
 }
 
 /** Returns the index range that covers `xRange`, with one more sample on each side. */
-export function findIndexRange(trace: Trace, xRange: Range | null | undefined): Range {
+function findIndexRange(trace: Trace, xRange: Range | null | undefined): Range {
   const { startIndex, endIndex, x, isSorted } = trace;
   if (!xRange || !x || !isSorted) return [startIndex, Math.max(startIndex, endIndex)];
   const xValues = x.getRange(startIndex, endIndex);

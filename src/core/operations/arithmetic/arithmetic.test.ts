@@ -71,9 +71,9 @@ describe('formula', () => {
     expect(evaluate('2 * [my length]', { 'my length': 4 })).toBe(8);
   });
 
-  it('agrees with JavaScript on a polynomial', () => {
+  it('agrees with JavaScript on a polynomial', async () => {
     const number = fc.double({ min: -1e3, max: 1e3, noNaN: true });
-    fc.assert(
+    await fc.assert(
       fc.property(number, number, (p, q) => {
         expect(evaluate('p^2 - 3 * p * q + -q', { p, q })).toBeCloseTo(p ** 2 - 3 * p * q - q, 6);
       }),
@@ -103,9 +103,9 @@ describe('formula', () => {
     expect(parseFormula(`${'('.repeat(40)}1${')'.repeat(40)}`).message).toMatch(/nested/);
   });
 
-  it('never throws on arbitrary text', () => {
+  it('never throws on arbitrary text', async () => {
     const token = fc.constantFrom(...'()[]+-*/^?:,.!<=ab1 '.split(''), 'sin', 'pi');
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(token), (tokens) => {
         expect(['valid', 'invalid']).toContain(parseFormula(tokens.join('')).status);
       }),

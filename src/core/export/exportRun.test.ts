@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { strFromU8 } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { read, utils } from 'xlsx';
@@ -196,6 +197,27 @@ describe.each([
 
     expect(data[1]).toEqual(expected);
   });
+});
+
+it('stores the CRC-32 of a worksheet that was written in several chunks', () => {
+  const path = 'xl/worksheets/sheet1.xml';
+  const bytes = exportBytes(record(createTimes(3000, 7)), { format: 'xlsx' });
+
+  // In a central directory record, the checksum starts 30 bytes before the path.
+  const actual = bytes.readUInt32LE(bytes.lastIndexOf(path) - 30);
+
+  expect(actual).toBe(crc32(unzipSync(bytes)[path]));
+});
+
+it('keeps every bit of every value in a workbook', () => {
+  fc.assert(
+    fc.property(doubles, (values) => {
+      const { Sheets } = read(exportBytes(record(values), { format: 'xlsx' }), { cellText: false });
+      const actual = values.map((_, index) => Sheets.Motion[`B${index + 2}`].v);
+      expect(actual).toEqual(values.map((value) => value + 0));
+    }),
+    { numRuns: 20 },
+  );
 });
 
 it('refuses a workbook that would exceed the zip size limit before writing a byte', () => {

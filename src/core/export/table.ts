@@ -3,7 +3,7 @@ import type { ExportColumn } from './columns';
 /** Columns side by side. Rows that a column does not reach are empty. */
 export interface Table {
   headers: string[];
-  /** A row outside `values` reads undefined, which fails every comparison as NaN does. */
+  /** A row outside `values` reads undefined, which is not finite, like NaN. */
   columns: { values: Float64Array; firstRowIndex: number }[];
   rowCount: number;
 }
@@ -34,12 +34,12 @@ export function countCells({ columns, rowCount }: Table): number {
   return columns.length * rowCount;
 }
 
-/** Yields the text of the rows, in batches of about `batchCellCount` cells. */
-export function* formatRowBatches(
+/** Yields the formatted rows, in batches of about `batchCellCount` cells. */
+export function* formatRowBatches<Content>(
   { columns, rowCount }: Table,
   batchCellCount: number,
-  formatRows: (startIndex: number, endIndex: number) => string,
-): Generator<Chunk<string>> {
+  formatRows: (startIndex: number, endIndex: number) => Content,
+): Generator<Chunk<Content>> {
   const batchRowCount = Math.ceil(batchCellCount / columns.length);
   for (let startIndex = 0; startIndex < rowCount; startIndex += batchRowCount) {
     const endIndex = Math.min(rowCount, startIndex + batchRowCount);

@@ -1,17 +1,19 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { buf as updateCrc } from 'crc-32';
+import { Deflate, strToU8, Zip, type ZipInputFile } from 'fflate';
 import { createSheetNames } from './names';
 import { type Chunk, countCells, type Table } from './table';
-import { formatWorkbookParts, formatWorksheet, getWorksheetPath } from './workbookXml';
+import { encodeWorksheet, formatWorkbookParts, getWorksheetPath } from './workbookXml';
 
 export interface Worksheet {
   title: string;
   table: Table;
 }
 
-/** Compression takes four times as long as everything else, so only small workbooks get it. */
+/** Compression takes several times as long as everything else, so only small workbooks get it. */
 const MAX_COMPRESSED_CELL_COUNT = 30_000;
-/** A zip file without Zip64 ends at 4 GiB, and a cell takes up to 80 bytes. */
+/** Keeps the file below 4 GiB, beyond which readers need Zip64. */
 const MAX_CELL_COUNT = 50_000_000;
+const DEFLATE_METHOD = 8;
 
 export class WorkbookSizeError extends Error {}
 
@@ -27,12 +29,8 @@ export function* writeWorkbook(worksheets: readonly Worksheet[]): Generator<Chun
     if (error) throw error;
     pendingBytes.push(bytes);
   });
-  function addEntry(path: string): ZipDeflate {
-    // Level 0 instead of ZipPassThrough: SheetJS cannot read streamed entries of type "stored".
-    const entry = new ZipDeflate(path, { level: cellCount > MAX_COMPRESSED_CELL_COUNT ? 0 : 1 });
-    zip.add(entry);
-    return entry;
-  }
+  // Level 0 instead of the method "stored", which SheetJS cannot read from a streamed entry.
+  const level = cellCount > MAX_COMPRESSED_CELL_COUNT ? 0 : 1;
   function takePendingChunks(progress: number): Chunk<Uint8Array>[] {
     return pendingBytes.splice(0).map((content) => ({ content, progress }));
   }
@@ -40,20 +38,36 @@ export function* writeWorkbook(worksheets: readonly Worksheet[]): Generator<Chun
   const sheetNames = createSheetNames(worksheets.map(({ title }) => title));
   const activeSheetIndex = worksheets.findIndex(({ table }) => table.rowCount > 0);
   for (const [path, xml] of formatWorkbookParts(sheetNames, Math.max(0, activeSheetIndex))) {
-    addEntry(path).push(strToU8(xml), true);
+    addEntry(zip, path, level)(strToU8(xml), true);
   }
 
   let writtenCellCount = 0;
   for (const [sheetIndex, { table }] of worksheets.entries()) {
-    const entry = addEntry(getWorksheetPath(sheetIndex));
-    for (const { content, progress } of formatWorksheet(table)) {
-      entry.push(strToU8(content));
+    const writeEntry = addEntry(zip, getWorksheetPath(sheetIndex), level);
+    for (const { content, progress } of encodeWorksheet(table)) {
+      writeEntry(content, false);
       const completeCellCount = writtenCellCount + progress * countCells(table);
       yield* takePendingChunks(completeCellCount / Math.max(1, cellCount));
     }
-    entry.push(new Uint8Array(0), true);
+    writeEntry(new Uint8Array(0), true);
     writtenCellCount += countCells(table);
   }
   zip.end();
   yield* takePendingChunks(1);
+}
+
+/** Returns the entry's write function. It is fflate's `ZipDeflate` with a faster checksum. */
+function addEntry(
+  zip: Zip,
+  filename: string,
+  level: 0 | 1,
+): (bytes: Uint8Array, isFinal: boolean) => void {
+  const entry: ZipInputFile = { filename, compression: DEFLATE_METHOD, size: 0, crc: 0 };
+  const deflate = new Deflate({ level }, (bytes, isFinal) => entry.ondata?.(null, bytes, isFinal));
+  zip.add(entry);
+  return (bytes, isFinal) => {
+    entry.size += bytes.length;
+    entry.crc = updateCrc(bytes, entry.crc);
+    deflate.push(bytes, isFinal);
+  };
 }

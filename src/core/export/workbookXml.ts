@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+import { encodeWorksheetRows, getColumnName } from './encodeWorksheetRows';
 import { toPrintableLine } from './names';
 import { type Chunk, formatRowBatches, type Table } from './table';
 
@@ -7,8 +9,7 @@ const SPREADSHEET_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONSHIP_NAMESPACE = `${SCHEMAS}/officeDocument/2006/relationships`;
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
-const BATCH_CELL_COUNT = 4096;
-const FIRST_DATA_ROW_NUMBER = 2;
+const BATCH_CELL_COUNT = 2048;
 /** In characters. */
 const MIN_COLUMN_WIDTH = 14;
 const MAX_COLUMN_WIDTH = 50;
@@ -71,39 +72,13 @@ export function formatWorkbookParts(
 }
 
 /** Yields a worksheet in pieces. */
-export function* formatWorksheet(table: Table): Generator<Chunk<string>> {
+export function* encodeWorksheet(table: Table): Generator<Chunk<Uint8Array>> {
   const start = `${DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}">`;
-  yield { content: start + formatWorksheetHead(table.headers), progress: 0 };
+  yield { content: strToU8(start + formatWorksheetHead(table.headers)), progress: 0 };
   yield* formatRowBatches(table, BATCH_CELL_COUNT, (startIndex, endIndex) =>
-    formatRows(table, startIndex, endIndex),
+    encodeWorksheetRows(table, startIndex, endIndex),
   );
-  yield { content: '</sheetData></worksheet>', progress: 1 };
-}
-
-/** The optional `r` attribute is written because some readers require it on cells. */
-function formatRows({ columns }: Table, startIndex: number, endIndex: number): string {
-  const columnCount = columns.length;
-  const cellStarts = columns.map((_, columnIndex) => `<c r="${getColumnName(columnIndex)}`);
-  const pieces: (string | number)[] = [];
-  for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
-    const rowNumber = String(rowIndex + FIRST_DATA_ROW_NUMBER);
-    pieces.push('<row r="', rowNumber, '">');
-    for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
-      const { values, firstRowIndex } = columns[columnIndex];
-      const value = values[rowIndex - firstRowIndex];
-      if (value > -Infinity && value < Infinity) {
-        pieces.push(cellStarts[columnIndex], rowNumber, '"><v>', value, '</v></c>');
-      }
-    }
-    pieces.push('</row>');
-  }
-  return pieces.join('');
-}
-
-/** Returns A to Z, then AA, AB, … */
-function getColumnName(columnIndex: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
-  return columnIndex < 26 ? letter : getColumnName(Math.floor(columnIndex / 26) - 1) + letter;
+  yield { content: strToU8('</sheetData></worksheet>'), progress: 1 };
 }
 
 function formatWorksheetHead(headers: readonly string[]): string {

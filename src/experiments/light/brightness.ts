@@ -49,7 +49,7 @@ export const brightness = defineExperiment({
           optionTones: ['neutral', 'good', 'warning', 'warning'],
           optionDetails: [
             'Point the camera at a lit surface and press Play.',
-            'Proportional to the light. The luma, as the eye sees it, is {1}.',
+            'Proportional to the light. Luma is {1}.',
             OVEREXPOSED_DETAIL,
             'The camera sees almost nothing. Add light, or press Pause and Play.',
           ],

@@ -102,7 +102,7 @@ export const brightnessSpectrum = defineExperiment({
           optionTones: ['neutral', 'good', 'warning', 'warning'],
           optionDetails: [
             'Look at a lamp through a grating and press Play.',
-            'From the left edge of the picture. Its luminance is {1}.',
+            'From the left edge. Its luminance is {1}.',
             OVEREXPOSED_DETAIL,
             'The line is evenly lit. Turn the phone until the colours lie on it.',
           ],

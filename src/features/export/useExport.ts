@@ -8,6 +8,9 @@ import type { RunSource } from '@/core/session/RunSource';
 import type { TemporaryFile } from '@/services/files';
 import { useServices } from '@/services/ServicesContext';
 
+/** A timer can take a whole display frame, so it is not set after every chunk. */
+const SLICE_SECONDS = 0.03;
+
 export type ExportFailure = 'write' | 'share' | 'workbookSize';
 
 export type ExportState =
@@ -42,8 +45,13 @@ export function useExport(source: RunSource, runName: string, onShared: () => vo
     });
     const file = await files.createTemporaryFile(createSafeFileName(runName, options.format));
     try {
+      let sliceStartSeconds = clock.getSeconds();
       for (const bytes of chunks) {
-        await Promise.all([file.write(bytes), yieldToEventLoop(clock)]);
+        await file.write(bytes);
+        if (clock.getSeconds() - sliceStartSeconds > SLICE_SECONDS) {
+          await yieldToEventLoop(clock);
+          sliceStartSeconds = clock.getSeconds();
+        }
         if (signal.aborted) throw new Error('export was cancelled');
       }
     } catch (error) {

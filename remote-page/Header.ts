@@ -26,8 +26,10 @@ export class Header {
   readonly node: HTMLElement;
   private readonly connectionBadge = createElement('span', { class: 'badge', role: 'status' });
   private readonly viewTabs: SegmentedControl;
-  private readonly playButton = createButton({ class: 'play-button' }, () => this.togglePlay());
-  private readonly playText = createElement('span');
+  private readonly playButton = createButton({}, () => this.togglePlay());
+  /** Lies over the button, not inside it, so that the running time is no part of its name. */
+  private readonly playText = createElement('span', { class: 'play-text' });
+  private readonly playControl = createElement('div', { class: 'play' }, this.playButton, this.playText);
   /** Takes the place of the Play button for those who only watch. */
   private readonly runLabel = createElement('p', { class: 'run-label' });
   private status: RemoteStatus | null = null;
@@ -52,7 +54,7 @@ export class Header {
       createElement(
         'div',
         { class: 'actions' },
-        canControl ? this.playButton : this.runLabel,
+        canControl ? this.playControl : this.runLabel,
         canControl && createAction('Clear', 'rotateCcw', () => this.clearRun()),
         createAction('Export', 'share', () => openExportDialog(actions.getExportUrl)),
         createAction('Share', 'qrCode', () => openShareDialog(watchCode)),
@@ -74,10 +76,10 @@ export class Header {
     const { state } = status;
     const { label, icon, stateText } = PLAY_APPEARANCES[state];
     if (state !== this.status?.state) {
-      this.playButton.replaceChildren(createIcon(icon), this.playText);
+      this.playButton.replaceChildren(createIcon(icon));
       this.playButton.setAttribute('aria-label', label);
       this.playButton.disabled = state === 'finished';
-      this.playButton.dataset.state = this.runLabel.dataset.state = state;
+      this.playControl.dataset.state = this.runLabel.dataset.state = state;
     }
     this.status = status;
     const durationText = formatDuration(status.durationSeconds);

@@ -20,6 +20,8 @@ export class RunScreen {
   private panel: ViewPanel | null = null;
   private definition: RemoteDefinition | null = null;
   private status: RemoteStatus | null = null;
+  /** Why the phone refused the latest command; '' if it did not. */
+  private refusalText = '';
   private viewIndex = 0;
   /** The index of the view that `panel` shows, which lags behind `viewIndex` by one poll. */
   private shownViewIndex = -1;
@@ -86,8 +88,8 @@ export class RunScreen {
   private showReply({ definition, status, elements }: ViewReply): void {
     if (definition) this.showDefinition(definition);
     if (this.status && status.generation !== this.status.generation) this.zoomRanges.clear();
-    // A refusal is out of date once the state changes, and repeats a problem that is shown.
-    if (status.state !== this.status?.state || status.problem) this.refusalBanner.hide();
+    const isRefusalRepeated = status.problem && this.refusalText.startsWith(status.problem.title);
+    if (isRefusalRepeated || status.state !== this.status?.state) this.refusalBanner.hide();
     this.status = status;
 
     this.header?.showStatus(status);
@@ -140,6 +142,7 @@ export class RunScreen {
 
   private async sendCommand(command: Command): Promise<void> {
     const outcome = await this.client.sendCommand(command);
+    this.refusalText = outcome.result ? '' : outcome.error;
     if (outcome.result) this.refusalBanner.hide();
     else this.refusalBanner.show({ title: "That didn't work", message: outcome.error });
     if (this.node.isConnected) this.refreshView();

@@ -48,33 +48,46 @@ header .segments {
   font-size: 1.05rem;
 }
 
-.play-button,
+.play,
 .run-label {
   margin-right: auto;
   font-weight: 600;
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
-.play-button {
+.play {
+  position: relative;
   flex: 0 1 8rem;
-  gap: 0.5rem;
-  min-height: 2.875rem;
   border-radius: 2rem;
   background: var(--accent);
   color: var(--onAccent);
 }
-.play-button svg {
+.play button {
+  display: flex;
+  width: 100%;
+  min-height: 2.875rem;
+  padding-right: 3.6rem;
+  border-radius: inherit;
+}
+.play-text {
+  position: absolute;
+  inset: 0 0 0 1.6rem;
+  display: grid;
+  place-items: center;
+  pointer-events: none;
+}
+.play svg {
   width: 1.1em;
   fill: currentColor;
 }
-.play-button:is([data-state='running'], [data-state='countdown']) {
+.play:is([data-state='running'], [data-state='countdown']) {
   background: var(--danger);
 }
-.play-button[data-state='finished'] {
+.play[data-state='finished'] {
   background: var(--fill);
   color: var(--text);
 }
-.play-button[data-state='finished'] svg {
+.play[data-state='finished'] svg {
   fill: none;
 }
 .run-label[data-state='running'] {
@@ -240,10 +253,10 @@ dialog h2 {
   .action {
     width: 3.75rem;
   }
-  .play-button {
+  .play {
     width: 8rem;
   }
-  .play-button,
+  .play,
   .run-label {
     margin-right: 0.75rem;
   }

@@ -29,7 +29,12 @@ export class Header {
   private readonly playButton = createButton({}, () => this.togglePlay());
   /** Lies over the button, not inside it, so that the running time is no part of its name. */
   private readonly playText = createElement('span', { class: 'play-text' });
-  private readonly playControl = createElement('div', { class: 'play' }, this.playButton, this.playText);
+  private readonly playControl = createElement(
+    'div',
+    { class: 'play' },
+    this.playButton,
+    this.playText,
+  );
   /** Takes the place of the Play button for those who only watch. */
   private readonly runLabel = createElement('p', { class: 'run-label' });
   private status: RemoteStatus | null = null;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { openApp, press } from './app';
 
 /** Returns the address that the open remote access sheet shows. */
-export async function getRemoteUrl(page: Page) {
+async function getRemoteUrl(page: Page) {
   const label = await page.getByRole('img', { name: /^QR code for/ }).getAttribute('aria-label');
   return label!.replace('QR code for ', '');
 }

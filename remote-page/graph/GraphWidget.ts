@@ -1,5 +1,6 @@
 import { createScale } from '@/core/display/graph/axis';
 import type { GraphData, GraphSeries } from '@/core/display/graph/GraphModel';
+import { shortenSeriesName } from '@/core/display/readouts';
 import { unpackGraph } from '@/core/remote/packFigures';
 import type { ElementData, RemoteStatus } from '@/core/remote/protocol';
 import { createMarkerPath } from '@/features/graph/seriesMarkers';
@@ -102,7 +103,6 @@ export class GraphWidget implements Widget {
   }
 
   private createLegendEntry({ name, colorIndex }: GraphSeries, index: number): HTMLElement {
-    const prefix = `${this.context.element.label} `;
     const marker = createSvgElement(
       'svg',
       { viewBox: '0 0 10 10', 'aria-hidden': 'true' },
@@ -111,7 +111,7 @@ export class GraphWidget implements Widget {
         fill: `var(--series${colorIndex % 4})`,
       }),
     );
-    const shortName = name.startsWith(prefix) ? name.slice(prefix.length) : name;
+    const shortName = shortenSeriesName(name, this.context.element.label);
     return createElement('span', { class: 'legend-entry' }, marker, shortName);
   }
 

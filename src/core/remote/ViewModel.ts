@@ -1,5 +1,6 @@
 import { SpectrogramModel } from '../audio/spectrogram/SpectrogramModel';
-import { getCombinedVersion, type RunData } from '../buffers/RunData';
+import type { RunData } from '../buffers/RunData';
+import { getElementVersion } from '../display/getElementVersion';
 import type { Range } from '../display/graph/decimateTrace';
 import { GraphModel } from '../display/graph/GraphModel';
 import {
@@ -10,7 +11,7 @@ import {
   isStatusElement,
 } from '../display/readouts';
 import { getTableData } from '../display/tableData';
-import { getBoundBufferIds, type ViewElement } from '../experiment/elementSchema';
+import type { ViewElement } from '../experiment/elementSchema';
 import type { ViewDefinition } from '../experiment/schema';
 import { drawElement } from '../motion/drawElement';
 import { packGraph, packSpectrogram } from './packFigures';
@@ -67,7 +68,7 @@ export class ViewModel {
       // A model of its own, so that one client's zoom does not move the axes of the others.
       return JSON.stringify(this.getGraphData(new GraphModel(element), xDomain));
     }
-    const version = getCombinedVersion(this.run, getBoundBufferIds(element));
+    const version = getElementVersion(element, this.run);
     const cached = this.cache.get(index);
     if (cached?.version === version) return cached.json;
     const json = JSON.stringify(this.getElementData(element, index));

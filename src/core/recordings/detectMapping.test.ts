@@ -157,6 +157,14 @@ it("takes the pauses and the sensors from phyphox's file names and metadata", ()
   });
 });
 
+it('does not take a spectrum for the sensor whose unit it has', () => {
+  const zip = createZip({
+    'FFT.csv': 'Frequency (Hz),Acceleration x (m/s^2)\n0,5',
+    'Raw Data.csv': 'Time (s),Acceleration x (m/s^2)\n0,1',
+  });
+  expect(readSensors(zip)).toEqual({ accelerometer: { t: [0], x: [1] } });
+});
+
 describe('corrections', () => {
   function correct(text, columnIndex, getRole) {
     const { recording, mapping } = importFile(text);

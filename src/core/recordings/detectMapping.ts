@@ -37,7 +37,10 @@ export function detectMapping(recording: Recording, experiments: readonly Experi
   const mapping: Roles = new Map();
   const notes = new Set(recording.unreadableFiles);
   let sourceExperiment: Experiment | undefined;
-  const tables = [...recording.tables].sort((a, b) => +isUncalibrated(a) - +isUncalibrated(b));
+  // Beside a table with times, one without holds results, such as a spectrum.
+  const timedTables = recording.tables.filter((table) => detectTimeRoles(table).size > 0);
+  const tables = timedTables.length > 0 ? timedTables : [...recording.tables];
+  tables.sort((a, b) => Number(isUncalibrated(a)) - Number(isUncalibrated(b)));
 
   for (const table of tables) {
     const ownExport = matchExport(table, experiments);

@@ -24,6 +24,17 @@ interface ExperimentSheetProps {
 export function ExperimentSheet({ opened, mapped, onClose }: ExperimentSheetProps): ReactElement {
   const palette = usePalette();
   const [chosenFit, setChosenFit] = useState<ExperimentFit | null>(null);
+  if (chosenFit) {
+    return (
+      <AnalysisSheet
+        fit={chosenFit}
+        fileName={opened.fileName}
+        pauseTimes={mapped.pauseTimes}
+        onClose={() => setChosenFit(null)}
+      />
+    );
+  }
+
   const fits = listFittingExperiments(
     opened.experiments,
     mapped,
@@ -52,14 +63,6 @@ export function ExperimentSheet({ opened, mapped, onClose }: ExperimentSheetProp
           />
         ))}
       </View>
-      {chosenFit && (
-        <AnalysisSheet
-          fit={chosenFit}
-          fileName={opened.fileName}
-          pauseTimes={mapped.pauseTimes}
-          onClose={() => setChosenFit(null)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -52,7 +52,7 @@ it('offers no experiment until an unclear unit is answered', async () => {
 it('lists only the experiments that the recording can feed', async () => {
   await openFile(SWING);
   await press('Choose experiment');
-  expect(screen.getByRole('button', { name: /^Gyroscope,/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Rotation rate,/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Pressure,/ })).toBeNull();
 });
 
@@ -63,7 +63,7 @@ it('names the cause of a refusal', async () => {
 
 it('stores nothing when the analysis is cancelled', async () => {
   const phone = await openFile(SWING);
-  await chooseExperiment('Gyroscope');
+  await chooseExperiment('Rotation rate');
   // Each slice now seems to exceed its budget, so the analysis waits for the clock.
   let seconds = 0;
   const spy = jest.spyOn(phone.clock, 'getSeconds').mockImplementation(() => (seconds += 1));

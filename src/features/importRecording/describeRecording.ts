@@ -32,7 +32,8 @@ export function describeFirstValues({ values, isClockTime }: RecordingColumn): s
   if (isClockTime) return 'Clock times';
   const startIndex = values.findIndex(Number.isFinite);
   const firstValues = [...values.subarray(startIndex, startIndex + SAMPLE_VALUE_COUNT)];
-  return firstValues.map((value) => formatSignificant(value, 4)).join('   ');
+  const texts = firstValues.map((value) => formatSignificant(value, 4));
+  return texts.map((text) => text.replace(/(\.\d*[1-9])0+$|\.0+$/, '$1')).join(' · ');
 }
 
 export function isQuestion(role: ColumnRole | undefined): boolean {

@@ -12,7 +12,7 @@ export const SHOTS: Shot[] = [
     name: 'saved-runs',
     isMainScreen: true,
     async run({ page, capture }) {
-      await openApp(page, '/experiment/acceleration');
+      await openApp(page, '/experiment/pendulum');
       await recordRun(page, 9);
       await press(page, 'Save');
       await fillField(page, 'Note (optional)', 'Cotton thread, hung from the door frame.');
@@ -20,7 +20,7 @@ export const SHOTS: Shot[] = [
       await press(page, 'Save run');
       await page.getByRole('heading', { name: 'Saved runs' }).waitFor();
       await capture('saved-runs');
-      await press(page, /^Acceleration \(raw\) 1,/);
+      await press(page, /^Pendulum 1,/);
       await capture('saved-run');
       await press(page, /^(Table|All values)$/, 'tab');
       await capture('saved-run-table');
@@ -32,8 +32,7 @@ export const SHOTS: Shot[] = [
     name: 'run-safety',
     async run({ page, capture }) {
       page.on('dialog', (dialog) => void dialog.accept());
-      await openApp(page);
-      await press(page, /^Acceleration \(raw\)/);
+      await openApp(page, '/experiment/acceleration');
       await recordRun(page, 2);
       await press(page, 'Back');
       await capture('unsaved-run');

@@ -11,16 +11,15 @@ const typeText = async (label, text) =>
 const countRuns = async ({ services }) =>
   (await services.database.execute('SELECT id FROM runs')).length;
 
-async function recordFromHome(seconds) {
-  const phone = await renderApp('/');
-  await press(/^Acceleration \(raw\), /);
+async function recordRun(seconds) {
+  const phone = await renderApp('/experiment/acceleration');
   await press('Play');
   await phone.advance(seconds);
   return phone;
 }
 
 async function recordAndSave({ name = '', note = '' } = {}) {
-  const phone = await recordFromHome(2.15);
+  const phone = await recordRun(2.15);
   await press('Save');
   await screen.findByDisplayValue('Acceleration (raw) 1');
   const readoutLabels = getReadoutLabels();
@@ -59,7 +58,7 @@ describe('saving', () => {
   });
 
   it('refuses a blank name', async () => {
-    await recordFromHome(1);
+    await recordRun(1);
     await press('Save');
     await typeText('Name', '  ');
 
@@ -69,7 +68,7 @@ describe('saving', () => {
   });
 
   it('asks before a typed note is discarded', async () => {
-    await recordFromHome(1);
+    await recordRun(1);
     await press('Save');
     await typeText('Note (optional)', 'Third floor');
 
@@ -113,6 +112,16 @@ describe('a saved run', () => {
     expect(await screen.findByText('No saved runs yet')).toBeOnTheScreen();
   });
 
+  it('shows the intact values when a chunk of times is missing', async () => {
+    const { services, readoutLabels } = await recordAndSave();
+    await services.database.execute("DELETE FROM run_chunks WHERE series_key LIKE 'times:%'");
+
+    await press(DEFAULT_RUN_ROW);
+
+    expect(await screen.findByText('Some values are damaged')).toBeOnTheScreen();
+    expect(getReadoutLabels()).toEqual(readoutLabels);
+  });
+
   it('explains damage instead of crashing', async () => {
     const { services } = await recordAndSave();
     await services.database.execute("UPDATE run_definitions SET definition_json = '{'");
@@ -125,7 +134,7 @@ describe('a saved run', () => {
 
 describe('leaving unsaved data', () => {
   it('keeps recording when the question is cancelled', async () => {
-    await recordFromHome(2);
+    await recordRun(2);
 
     await press('Back');
     await press('Cancel');
@@ -133,8 +142,21 @@ describe('leaving unsaved data', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
+  it('also asks about kept points after Clear', async () => {
+    const { advance } = await renderApp('/experiment/pendulum');
+    await press('Play');
+    await advance(8);
+    await press('Keep this point');
+    await press('Clear');
+    await press('Clear run');
+
+    await press('Back');
+
+    expect(screen.getByText(/discard it, the points that you kept will be/)).toBeOnTheScreen();
+  });
+
   it('leaves no draft after Discard', async () => {
-    const phone = await recordFromHome(2);
+    const phone = await recordRun(2);
 
     await press('Back');
     await press('Discard run');
@@ -144,7 +166,10 @@ describe('leaving unsaved data', () => {
   });
 
   it('lists the run on Home after Save and leave', async () => {
-    await recordFromHome(2);
+    const { advance } = await renderApp('/');
+    await press(/^Acceleration \(raw\), /);
+    await press('Play');
+    await advance(2);
 
     await press('Back');
     await press('Save and leave');
@@ -157,7 +182,7 @@ describe('leaving unsaved data', () => {
 });
 
 it('offers the run on Home after a crash, at most two seconds short', async () => {
-  await relaunchAfterCrash(await recordFromHome(5.15));
+  await relaunchAfterCrash(await recordRun(5.15));
 
   await press('Save and open');
 
@@ -166,7 +191,7 @@ it('offers the run on Home after a crash, at most two seconds short', async () =
 
 describe('full storage', () => {
   async function recordOnFullPhone() {
-    const phone = await recordFromHome(0.5);
+    const phone = await recordRun(0.5);
     phone.services.databaseConnection.isStorageFull = true;
     await phone.advance(2);
     await press('Pause');

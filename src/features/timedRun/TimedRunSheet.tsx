@@ -73,26 +73,32 @@ export function TimedRunSheet({ session, isTimerSet, onClose }: TimedRunSheetPro
           ? 'Starts and stops by itself, so that you don’t touch the phone while it measures.'
           : 'This run has already started. The delay applies the next time, after Clear.'}
       </Text>
-      <TextField
-        label="Start delay (s)"
-        caption="The last three seconds beep."
-        value={delayText}
-        onChangeText={setDelayText}
-        error={delay.error}
-        placeholder="0"
-        inputMode="decimal"
-        selectTextOnFocus
-      />
-      <TextField
-        label="Duration (s)"
-        caption="0 records until you press Pause."
-        value={durationText}
-        onChangeText={setDurationText}
-        error={duration.error}
-        placeholder="0"
-        inputMode="decimal"
-        selectTextOnFocus
-      />
+      <View style={styles.fieldRow}>
+        <View style={styles.field}>
+          <TextField
+            label="Start delay (s)"
+            caption="The last three seconds beep."
+            value={delayText}
+            onChangeText={setDelayText}
+            error={delay.error}
+            placeholder="0"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+        <View style={styles.field}>
+          <TextField
+            label="Duration (s)"
+            caption="0 records until you press Pause."
+            value={durationText}
+            onChangeText={setDurationText}
+            error={duration.error}
+            placeholder="0"
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+      </View>
       {duration.error === null && duration.seconds > 0 && (
         <DurationWarning session={session} durationSeconds={duration.seconds} />
       )}
@@ -133,6 +139,8 @@ function DurationWarning({ session, durationSeconds }: DurationWarningProps): Re
 }
 
 const styles = StyleSheet.create({
+  fieldRow: { flexDirection: 'row', gap: SPACING.md },
+  field: { flex: 1 },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

@@ -63,8 +63,8 @@ describe('CSV and TSV', () => {
     expect(exportLines(record([1.5]), { format, decimalSeparator })[1]).toBe(expected);
   });
 
-  it('keeps every bit of every value', () => {
-    fc.assert(
+  it('keeps every bit of every value', async () => {
+    await fc.assert(
       fc.property(doubles, (values) => {
         const actual = exportLines(record(values), { bufferIds: ['x'] }).slice(1);
         expect(actual.map(Number)).toEqual(values.map((value) => value + 0));
@@ -209,8 +209,8 @@ it('stores the CRC-32 of a worksheet that was written in several chunks', () => 
   expect(actual).toBe(crc32(unzipSync(bytes)[path]));
 });
 
-it('keeps every bit of every value in a workbook', () => {
-  fc.assert(
+it('keeps every bit of every value in a workbook', async () => {
+  await fc.assert(
     fc.property(doubles, (values) => {
       const { Sheets } = read(exportBytes(record(values), { format: 'xlsx' }), { cellText: false });
       const actual = values.map((_, index) => Sheets.Motion[`B${index + 2}`].v);

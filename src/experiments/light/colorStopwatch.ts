@@ -2,7 +2,7 @@ import { defineExperiment, type ElementSource } from '../defineExperiment';
 import { defineCameraInputs, TIME_BUFFER } from './cameraParts';
 import { defineStopwatchSteps, defineStopwatchViews, STOPWATCH_BUFFERS } from './cameraStopwatch';
 
-const HUE_RANGE = { min: 0, max: 360, decimals: 0 };
+const HUE_RANGE = { min: 0, max: 360 };
 const HUE_LIMIT_IDS = ['hueFromDegrees', 'hueToDegrees'];
 
 export const colorStopwatch = defineExperiment({
@@ -45,6 +45,7 @@ export const colorStopwatch = defineExperiment({
       type: 'slider',
       bindings: [id],
       step: 5,
+      decimals: 0,
       ...HUE_RANGE,
     })),
     {

@@ -7,7 +7,7 @@ const ASPECT_RATIO = 4 / 3;
 const WOOD: Color = [0.3, 0.16, 0.07];
 const WARM_WHITE: Color = [1, 0.86, 0.62];
 
-export function scaleColor([red, green, blue]: Color, factor: number): Color {
+function scaleColor([red, green, blue]: Color, factor: number): Color {
   return [factor * red, factor * green, factor * blue];
 }
 

@@ -56,7 +56,7 @@ it.each(CASES)('contains the true %s within ±1σ in 60 to 76 percent of trials'
   });
 });
 
-it('finds the period of a damped sine at any scale, phase and damping', () => {
+it('finds the period of a damped sine at any scale, phase and damping', async () => {
   const between = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
   const property = fc.property(
     fc.tuple(between(1.5, 80), between(-6, 6), between(0, 4), between(-3, 3)),
@@ -68,7 +68,7 @@ it('finds the period of a damped sine at any scale, phase and damping', () => {
       expect(Math.abs(value - period)).toBeLessThan(5 * standardError);
     },
   );
-  fc.assert(property, { numRuns: 40 });
+  await fc.assert(property, { numRuns: 40 });
 });
 
 it.each([-40, -5, -0.5, 0.5, 5, 15])('finds an exponential of %d e-foldings', (foldings) => {

@@ -123,18 +123,31 @@ it.each([
   expect(getStatusText(await recordSwing(options, durationSeconds, parameters))).toBe(expected);
 });
 
-it('fits g to a series of trials whose lengths are all 3 cm too short', async () => {
-  const { session, simulator, clock, getLastValue } = await recordSwing({}, 0.5);
-
-  for (const lengthMeters of [0.4, 0.7, 1.1]) {
+async function recordTrials(lengthErrorMeters) {
+  const run = await recordSwing({}, 0.5);
+  const { session, simulator, clock } = run;
+  for (const lengthMeters of [0.4, 0.7, 1]) {
     await session.clear();
     simulator.chooseScene = () => createScene({ lengthMeters });
-    session.setParameter('lengthMeters', lengthMeters - 0.03);
+    session.setParameter('lengthMeters', lengthMeters + lengthErrorMeters);
     await session.play();
     await clock.advance(12);
     session.pause();
     session.pressButton(['trialLengthMeters']);
   }
+  return run;
+}
 
-  expect(getLastValue('fittedGravity')).toBeCloseTo(GRAVITY, 2);
+it('fits g to a series of trials whose lengths are all 3 cm too short', async () => {
+  const run = await recordTrials(-0.03);
+
+  expect(run.getLastValue('fittedGravity')).toBeCloseTo(GRAVITY, 2);
+});
+
+it('keeps the uncertainty of L and the size of the phone when the trials line up', async () => {
+  const run = await recordTrials(0);
+
+  const slopeErrorFromLength = 0.002 / Math.sqrt(0.3 ** 2 + 0.3 ** 2);
+  const expected = GRAVITY * Math.hypot(slopeErrorFromLength, 0.15 ** 2 / (12 * 0.7 ** 2));
+  expect(run.getLastValue('fittedGravityUncertainty')).toBeCloseTo(expected, 3);
 });

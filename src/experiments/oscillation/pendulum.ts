@@ -10,6 +10,11 @@ const MIN_ADVISED_LENGTH_METERS = 0.25;
 /** A gyroscope's scale is uncertain by about 2 %, and the correction goes with its square. */
 const CORRECTION_RELATIVE_UNCERTAINTY = 0.04;
 
+/** Returns the expression for the relative error of treating the phone as a point mass. */
+function getPhoneSizeError(lengthId: string): string {
+  return `${PHONE_HEIGHT_METERS}^2 / (12 * ${lengthId}^2)`;
+}
+
 const oscillator = defineOscillator({
   kind: 'gyroscope',
   idPrefix: 'angularVelocity',
@@ -21,6 +26,8 @@ const oscillator = defineOscillator({
 
 const trials = defineTrials({
   variable: LENGTH,
+  variableUncertaintyId: 'lengthUncertaintyMeters',
+  modelError: getPhoneSizeError('trialMean'),
   columnId: 'trialLengthMeters',
   constant: { id: 'fittedGravity', name: 'g from all trials', symbol: 'g', unit: 'm/s²' },
   caption: 'Keep a point for three or more lengths. The slope of the line is 4π²/g.',
@@ -80,7 +87,7 @@ export const pendulum = defineExperiment({
       'gravityUncertainty',
       'gravity * sqrt((lengthUncertaintyMeters / lengthMeters)^2' +
         ' + (2 * periodUncertaintySeconds / periodSeconds)^2' +
-        ` + (${PHONE_HEIGHT_METERS}^2 / (12 * lengthMeters^2))^2` +
+        ` + (${getPhoneSizeError('lengthMeters')})^2` +
         ` + (${CORRECTION_RELATIVE_UNCERTAINTY} * (periodSeconds^2 / periodSquared - 1))^2)`,
     ),
     // Extends the statuses of `periodicity` by 5 (implausible g) and 6 (short string).
@@ -132,8 +139,8 @@ export const pendulum = defineExperiment({
           logScale: true,
           caption: 'From the pivot to the middle of the phone',
         },
-        oscillator.signalGraph,
         trials.keepButton,
+        oscillator.signalGraph,
       ],
     },
     {

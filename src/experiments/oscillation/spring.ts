@@ -15,6 +15,7 @@ const oscillator = defineOscillator({
 
 const trials = defineTrials({
   variable: MASS,
+  variableUncertaintyId: 'massUncertaintyKilograms',
   columnId: 'trialMassKilograms',
   constant: { id: 'fittedSpringConstant', name: 'k from all trials', symbol: 'k', unit: 'N/m' },
   caption: 'Keep a point for three or more masses. The slope of the line is 4π²/k.',
@@ -97,8 +98,8 @@ export const spring = defineExperiment({
           logScale: true,
           caption: 'The phone and everything that bounces with it',
         },
-        oscillator.signalGraph,
         trials.keepButton,
+        oscillator.signalGraph,
       ],
     },
     {

@@ -9,6 +9,10 @@ import {
 interface TrialsOptions {
   /** The parameter that changes between trials. */
   variable: Required<Pick<BufferSource, 'id' | 'name' | 'unit'>>;
+  /** Id of the parameter that holds the variable's uncertainty. */
+  variableUncertaintyId: string;
+  /** Relative error of the model, as an expression that may use the variable's `trialMean`. */
+  modelError?: string;
   /** Id of the table column that keeps the variable. */
   columnId: string;
   /** The constant that equals 4π² over the slope of T² against the variable. */
@@ -27,6 +31,7 @@ interface Trials {
 /** Returns a table of trials, with a straight line through T² against the variable. */
 export function defineTrials(options: TrialsOptions): Trials {
   const { variable, columnId, constant, caption } = options;
+  const { variableUncertaintyId, modelError = '0' } = options;
   const columnIds = [columnId, 'trialPeriodSquared'];
   const uncertaintyId = `${constant.id}Uncertainty`;
   const slopeUnit = `s²/${variable.unit}`;
@@ -39,6 +44,8 @@ export function defineTrials(options: TrialsOptions): Trials {
     buffers: [
       { id: columnId, name: variable.name, unit: variable.unit },
       { id: 'trialPeriodSquared', name: 'T²', unit: 's²' },
+      { id: 'trialMean', name: `Mean of ${variable.name}`, unit: variable.unit },
+      { id: 'trialSpread', name: `Spread of ${variable.name}`, unit: variable.unit },
       { id: 'slope', name: 'Slope', unit: slopeUnit },
       { id: 'slopeError', name: 'Error of the slope', unit: slopeUnit },
       { id: 'intercept', name: 'Intercept', unit: 's²' },
@@ -48,8 +55,15 @@ export function defineTrials(options: TrialsOptions): Trials {
     steps: [
       { op: 'append', inputs: [variable.id, 'periodSquared'], outputs: columnIds },
       { op: 'fit', inputs: columnIds, outputs: ['slope', 'slopeError', 'intercept'] },
+      { op: 'average', inputs: [columnId], outputs: ['trialMean', 'trialSpread'] },
       defineFormula(constant.id, 'slope > 0 ? 4 * pi^2 / slope : none'),
-      defineFormula(uncertaintyId, `${constant.id} * slopeError / slope`),
+      // A few points can line up by chance, so the error is at least what the variable's
+      // uncertainty causes in three trials. Two points have no scatter: `slopeError` is NaN.
+      defineFormula(
+        uncertaintyId,
+        `${constant.id} * sqrt((${modelError})^2 + max(slopeError > 0 ? slopeError / slope : 0, ` +
+          `${variableUncertaintyId} / (sqrt(2) * trialSpread))^2)`,
+      ),
     ],
     keepButton,
     view: {
@@ -63,6 +77,7 @@ export function defineTrials(options: TrialsOptions): Trials {
           graphStyle: 'points',
           lineBindings: ['slope', 'intercept'],
         },
+        keepButton,
         { type: 'table', label: 'Kept points', bindings: columnIds, decimals: 3 },
       ],
     },

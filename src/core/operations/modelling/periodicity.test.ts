@@ -140,7 +140,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     expect(getLastValue(engine, 'period')).toBeNaN();
   });
 
-  it('gives the same results for any split into batches', () => {
+  it('gives the same results for any split into batches', async () => {
     const [times, values] = sample((t) => (t < 4 ? getSine(t) : 0), { seconds: 7, rateHz: 50 });
     const analyzeBatches = (splitIndices) => {
       const engine = createEngine({ mode });
@@ -155,7 +155,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     const property = fc.property(fc.uniqueArray(fc.nat(times.length)), (indices) => {
       expect(analyzeBatches(indices.sort((a, b) => a - b))).toEqual(expected);
     });
-    fc.assert(property, { numRuns: 10 });
+    await fc.assert(property, { numRuns: 10 });
   });
 
   it('does no more work late in a run than early', () => {

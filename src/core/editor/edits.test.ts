@@ -187,7 +187,7 @@ it('undoes consecutive edits of one field together', () => {
   expect(undoEdit(history)).toEqual(createHistory(first));
 });
 
-it('keeps any sequence of edits well-formed, with a part that runs', () => {
+it('keeps any sequence of edits well-formed, with a part that runs', async () => {
   const removeAt = (index) => (draft) => {
     const parts = [
       ...draft.inputs.map(({ id }) => ({ type: 'input', id })),
@@ -202,7 +202,7 @@ it('keeps any sequence of edits well-formed, with a part that runs', () => {
     fc.constantFrom(...ELEMENT_TYPES).map((type) => (draft) => appendElement(draft, type)),
     fc.nat().map(removeAt),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(editArbitrary, { minLength: 4, maxLength: 12 }), (edits) => {
       const draft = edits.reduce((current, edit) => edit(current), createDraft('id'));
 

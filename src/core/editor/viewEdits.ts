@@ -69,7 +69,14 @@ export function addSlider(
   const extent = 2 * Math.abs(initialValue) || 1;
   const { min = initialValue < 0 ? -extent : 0, max = extent } = slider;
   const [withBuffer, bufferId] = addBuffer(draft, { name, unit, initialValue });
-  const element = { type: 'slider', bindings: [bufferId], min, max } satisfies Partial<ViewElement>;
+  const element: Partial<ViewElement> = {
+    type: 'slider',
+    bindings: [bufferId],
+    min,
+    max,
+    decimals: max - min >= 50 ? 0 : 2,
+    logScale: min > 0 && max / min >= 100,
+  };
   return [appendElement(withBuffer, draft.views[0].id, element)[0], bufferId];
 }
 

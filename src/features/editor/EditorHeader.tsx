@@ -76,7 +76,14 @@ export function EditorHeader({
   return (
     <View style={styles.header}>
       <TextButton label="Cancel" variant="plain" onPress={cancelEditing} />
-      <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
+        style={styles.title}
+      >
         {draft.title.trim() || 'New experiment'}
       </Text>
       <IconButton

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { DEFAULT_REGION_PERCENT } from '@/core/camera/cameraInput';
+import { getMeasuredArea, MAX_REGION_PERCENT, MIN_REGION_PERCENT } from '@/core/camera/cameraInput';
 import { filterByKind, listBufferIds } from '@/core/editor/bufferChoices';
 import {
   addChannel,
@@ -19,13 +19,15 @@ import { OperandField } from '../fields/OperandField';
 import { OutputField } from '../fields/OutputField';
 
 const RATE_LIMITS = { min: 0.01, max: 1000 };
-const CAMERA_REGION = { min: 10, max: 100, unit: '%' };
+const CAMERA_REGION = { min: MIN_REGION_PERCENT, max: MAX_REGION_PERCENT, unit: '%' };
 
 export function InputForm({ input }: { input: InputDefinition }): ReactElement {
   const { draft, plan, edit } = useEditor();
   const { id, kind } = input;
-  const defaultRegionPercent =
-    input.cameraMeasure === 'rowLuminance' ? CAMERA_REGION.max : DEFAULT_REGION_PERCENT;
+  const defaultRegionPercent = getMeasuredArea(
+    { ...input, cameraRegion: null },
+    Number,
+  ).sizePercent;
   return (
     <>
       {kind === 'camera' && (

@@ -39,9 +39,8 @@ export const brightnessStopwatch = defineExperiment({
     { op: 'edgeTime', inputs: ['luminance', 'crossingTime'], outputs: ['edgeTime'] },
     ...defineStopwatchSteps('edgeTime'),
   ],
-  views: defineStopwatchViews(
-    'the brightness crosses the threshold',
-    [{ type: 'slider', bindings: ['thresholdLevel'], min: 0, max: 1, step: 0.01 }],
+  views: defineStopwatchViews('the brightness crosses the threshold', [
+    { type: 'slider', bindings: ['thresholdLevel'], min: 0, max: 1, step: 0.01 },
     {
       type: 'graph',
       bindings: ['time', 'luma'],
@@ -50,5 +49,5 @@ export const brightnessStopwatch = defineExperiment({
       max: 1,
       windowSeconds: 10,
     },
-  ),
+  ]),
 });

@@ -16,7 +16,7 @@ import {
 
 export const STOPWATCH_BUFFERS: BufferSource[] = [
   CLIPPING_BUFFER,
-  { id: 'isOverexposed', name: 'Overexposed' },
+  { id: 'exposureStatus', name: 'Exposure status' },
   { id: 'crossingTime', name: 'Crossing time', unit: 's' },
   { id: 'intervalSeconds', name: 'Interval', unit: 's' },
   { id: 'meanIntervalSeconds', name: 'Average interval', unit: 's' },
@@ -41,15 +41,14 @@ export function defineStopwatchSteps(eventTimeId: string): StepSource[] {
       outputs: ['meanIntervalSeconds', 'intervalDeviationSeconds'],
     },
     defineFormula('status', 'elapsedSeconds == 0 ? 1 : elapsedSeconds == intervalSeconds ? 3 : 2'),
-    defineFormula('isOverexposed', IS_OVEREXPOSED),
+    defineFormula('exposureStatus', `${IS_OVEREXPOSED} ? 2 : 1`),
   ];
 }
 
-/** `trigger` names the event in the user's words. `graph` shows the signal with its limits. */
+/** `trigger` names the event in the user's words. `triggerElements` show and set its limits. */
 export function defineStopwatchViews(
   trigger: string,
-  controls: ElementSource[],
-  graph: ElementSource,
+  triggerElements: ElementSource[],
 ): BuiltInSource['views'] {
   const stopwatchElements: ElementSource[] = [
     { type: 'value', label: 'Time', bindings: ['elapsedSeconds'], decimals: 3, prominent: true },
@@ -69,10 +68,10 @@ export function defineStopwatchViews(
   const clippingStatus: ElementSource = {
     type: 'info',
     label: 'Exposure',
-    bindings: ['isOverexposed'],
-    options: ['Not overexposed', 'Overexposed'],
-    optionTones: ['neutral', 'warning'],
-    optionDetails: ['', OVEREXPOSED_DETAIL],
+    bindings: ['exposureStatus'],
+    options: ['Ready', 'Not overexposed', 'Overexposed'],
+    optionTones: ['neutral', 'good', 'warning'],
+    optionDetails: ['', '', OVEREXPOSED_DETAIL],
   };
   const intervalElements: ElementSource[] = [
     { type: 'value', label: 'Average', bindings: ['meanIntervalSeconds'], decimals: 3 },
@@ -80,7 +79,7 @@ export function defineStopwatchViews(
     { type: 'table', label: 'All intervals', bindings: ['intervalSeconds'], decimals: 3 },
   ];
   return [
-    { title: 'Stopwatch', elements: [...stopwatchElements, ...controls, graph] },
+    { title: 'Stopwatch', elements: [...stopwatchElements, ...triggerElements] },
     { title: 'Intervals', elements: intervalElements },
     { title: 'Camera', elements: [...CAMERA_ELEMENTS, clippingStatus] },
   ];

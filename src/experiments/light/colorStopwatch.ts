@@ -39,23 +39,22 @@ export const colorStopwatch = defineExperiment({
     },
     ...defineStopwatchSteps('crossingTime'),
   ],
-  views: defineStopwatchViews(
-    'the hue enters the range',
-    HUE_LIMIT_IDS.map((id): ElementSource => ({
-      type: 'slider',
-      bindings: [id],
-      step: 5,
-      decimals: 0,
-      ...HUE_RANGE,
-    })),
+  views: defineStopwatchViews('the hue enters the range', [
     {
       type: 'graph',
       bindings: ['time', 'hue'],
       levelBindings: HUE_LIMIT_IDS,
       graphStyle: 'points',
       windowSeconds: 10,
-      caption: 'Red 0°, yellow 60°, green 120°, cyan 180°, blue 240°, magenta 300°',
+      caption: 'Red 0°, yellow 60°, green 120°, blue 240°',
       ...HUE_RANGE,
     },
-  ),
+    ...HUE_LIMIT_IDS.map((id): ElementSource => ({
+      type: 'slider',
+      bindings: [id],
+      step: 5,
+      decimals: 0,
+      ...HUE_RANGE,
+    })),
+  ]),
 });

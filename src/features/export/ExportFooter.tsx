@@ -1,25 +1,14 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Banner } from '@/ui/Banner';
+import { ErrorText } from '@/ui/ErrorText';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { TextButton } from '@/ui/TextButton';
 import { formatQuantity } from './ColumnChecklist';
 import type { ExportFailure, ExportState } from './useExport';
 
-const FAILURE_TEXTS: Record<ExportFailure, { title: string; message: string }> = {
-  write: {
-    title: "The file couldn't be written",
-    message:
-      'Your phone may be out of storage. Free some space, then try again. Your data is safe.',
-  },
-  share: {
-    title: "The share sheet didn't open",
-    message: 'Try again. Your data is safe.',
-  },
-  workbookSize: {
-    title: 'Too large for an Excel file',
-    message: 'Choose fewer columns, or export as CSV.',
-  },
+const FAILURE_MESSAGES: Record<ExportFailure, string> = {
+  write: "The file couldn't be written. Free some storage and try again. Your data is safe.",
+  share: "The share sheet didn't open. Try again. Your data is safe.",
+  workbookSize: 'This is too large for an Excel file. Choose fewer columns, or export as CSV.',
 };
 
 interface ExportFooterProps {
@@ -45,9 +34,7 @@ export function ExportFooter({
   }
   return (
     <>
-      {state.status === 'failed' && (
-        <Banner icon={TriangleAlert} tone="danger" {...FAILURE_TEXTS[state.failure]} />
-      )}
+      {state.status === 'failed' && <ErrorText>{FAILURE_MESSAGES[state.failure]}</ErrorText>}
       <TextButton
         label={rowCount > 0 ? `Export ${formatQuantity(rowCount, 'row')}` : 'Select a column'}
         disabled={rowCount === 0 || state.status === 'sharing'}

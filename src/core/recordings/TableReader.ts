@@ -8,7 +8,13 @@ import {
   isNumericCell,
   parseClockTime,
 } from './parseCell';
-import { MAX_COLUMN_COUNT, MAX_ROW_LENGTH, RECORDING_REFUSALS, RecordingError } from './refusals';
+import {
+  MAX_COLUMN_COUNT,
+  MAX_ROW_LENGTH,
+  MAX_VALUE_COUNT,
+  RECORDING_REFUSALS,
+  RecordingError,
+} from './refusals';
 import { splitRows } from './splitRows';
 import type { RecordingTable, RowIssue } from './types';
 
@@ -85,7 +91,13 @@ export class TableReader {
     }
 
     if (isFirst) this.columns = this.createColumns(this.layout, rows.slice(0, FORMAT_ROW_COUNT));
-    for (const column of this.columns) column.appendRows(rows, this.rowCount);
+    // A value after many empty rows pads its column, so one piece can multiply the memory.
+    for (const column of this.columns) {
+      if (Math.max(this.valueCount, this.rowCount) > MAX_VALUE_COUNT) {
+        throw new RecordingError(RECORDING_REFUSALS.tooManyValues);
+      }
+      column.appendRows(rows, this.rowCount);
+    }
     this.rowCount += rows.length;
   }
 

@@ -118,6 +118,11 @@ describe('refusals', () => {
     ['an ambiguous comma', 'Time (s),Light (lx)\n0,"1,250"', 'Row 2 has "1,250"'],
     ['too many columns', `${'a,'.repeat(300)}\n${'1,'.repeat(300)}`, 'more than 250 columns'],
     ['a file above the limit', new Uint8Array(MAX_RECORDING_BYTES + 1), 'larger than 100 MB'],
+    [
+      'too many values',
+      `${'a,'.repeat(200)}\n1,1${'\n'.repeat(200_000)}${'1,'.repeat(200)}`,
+      'more than 15 million values',
+    ],
     ['a workbook', createZip({ 'xl/workbook.xml': '<a/>' }), 'Save it as CSV'],
     ['a zip without a table', createZip({ 'photo.jpg': 'x' }), 'no CSV or TSV file'],
     ['a zip with a bad table', createZip({ 'a.csv': HEADER }), 'a.csv: This file has no rows'],
@@ -137,7 +142,7 @@ describe('refusals', () => {
     expect(importFile(zip).notes).toEqual([expect.stringContaining('b.csv: Row 2')]);
   });
 
-  it('throws nothing but a RecordingError for a corrupted file', () => {
+  it('throws nothing but a RecordingError for a corrupted file', async () => {
     const originals = [
       strToU8(CLEAN),
       createZip({ 'a.csv': CLEAN, 'Metadata.csv': 'platform\nios' }),
@@ -152,7 +157,7 @@ describe('refusals', () => {
         return error instanceof RecordingError;
       }
     });
-    fc.assert(property, { numRuns: 500 });
+    await fc.assert(property, { numRuns: 500 });
   });
 });
 

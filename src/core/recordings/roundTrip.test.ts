@@ -28,7 +28,7 @@ function getInputValues(engine) {
   return bufferIds.filter(Boolean).map((bufferId) => [bufferId, getValues(engine, bufferId)]);
 }
 
-it('imports any values that it exported, under any names, on two clocks', () => {
+it('imports any values that it exported, under any names, on two clocks', async () => {
   const experiment = parseExperiment({
     inputs: [
       { id: 'slow', kind: 'light', outputs: { t: 'slowTime', value: 'lamp' } },
@@ -59,7 +59,7 @@ it('imports any values that it exported, under any names, on two clocks', () => 
     finishRun(engine);
     expect(getInputValues(exportAndImport(engine, options))).toEqual(getInputValues(engine));
   });
-  fc.assert(property, { numRuns: 60 });
+  await fc.assert(property, { numRuns: 60 });
 });
 
 const recordedExperiments = BUILT_IN_EXPERIMENTS.filter(

@@ -64,14 +64,16 @@ it('names the cause of a refusal', async () => {
 it('stores nothing when the analysis is cancelled', async () => {
   const phone = await openFile(SWING);
   await chooseExperiment('Rotation rate');
-  // Each slice now seems to exceed its budget, so the analysis waits for the clock.
-  let seconds = 0;
-  const spy = jest.spyOn(phone.clock, 'getSeconds').mockImplementation(() => (seconds += 1));
+  // The first slice now exceeds its budget, and the second one waits for `resume`.
+  let resume;
+  const { clock } = phone;
+  jest.spyOn(clock, 'getSeconds').mockReturnValueOnce(0).mockReturnValueOnce(1);
+  jest.spyOn(clock, 'setTimeout').mockImplementationOnce((callback) => (resume = callback));
   await press('Import');
   expect(screen.getByRole('progressbar', { name: 'Analysing' })).toBeOnTheScreen();
 
   await press('Cancel');
-  spy.mockRestore();
+  resume();
   await phone.advance(1);
   expect(await countRuns(phone)).toBe(0);
   expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();

@@ -5,10 +5,10 @@ const FIRST_DATA_ROW_NUMBER = 2;
 /** Upper limit for one cell, and for the tags around one row. */
 const MAX_CELL_BYTE_COUNT = 64;
 
+const CELL_END = '</v></c>';
 const ROW_START = strToU8('<row r="');
-const ROW_END = strToU8('</row>');
-const VALUE_START = strToU8('<v>');
-const CELL_END = strToU8('</v></c>');
+const ROW_END = strToU8(`${CELL_END}</row>`);
+const EMPTY_ROW_END = strToU8('"/>');
 
 /** Returns A to Z, then AA, AB, … */
 export function getColumnName(columnIndex: number): string {
@@ -26,29 +26,33 @@ export function encodeWorksheetRows(
   endIndex: number,
 ): Uint8Array {
   const columnCount = columns.length;
-  const cellStarts = columns.map((_, columnIndex) =>
-    strToU8(`<c r="${getColumnName(columnIndex)}`),
-  );
+  const cellStarts = columns.map((_, columnIndex) => `<c r="${getColumnName(columnIndex)}`);
+  // Each copy is a native call, so the end of the preceding tag is copied with a cell's start.
+  const firstCellStarts = cellStarts.map((cellStart) => strToU8(`">${cellStart}`));
+  const nextCellStarts = cellStarts.map((cellStart) => strToU8(CELL_END + cellStart));
   const bytes = new Uint8Array((endIndex - startIndex) * (columnCount + 1) * MAX_CELL_BYTE_COUNT);
+  const valueStartBytes = new Uint8Array(MAX_CELL_BYTE_COUNT);
   let offset = 0;
 
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
+    const rowNumber = String(rowIndex + FIRST_DATA_ROW_NUMBER);
+    const valueStart = valueStartBytes.subarray(
+      0,
+      writeAscii(valueStartBytes, 0, `${rowNumber}"><v>`),
+    );
+    let isEmpty = true;
     offset = writeBytes(bytes, offset, ROW_START);
-    const numberOffset = offset;
-    offset = writeAscii(bytes, offset, `${rowIndex + FIRST_DATA_ROW_NUMBER}">`);
-    // The start tag of each cell ends as that of its row does.
-    const tagEnd = bytes.subarray(numberOffset, offset);
+    offset = writeAscii(bytes, offset, rowNumber);
     for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
       const { values, firstRowIndex } = columns[columnIndex];
       const value = values[rowIndex - firstRowIndex];
-      if (!Number.isFinite(value)) continue;
-      offset = writeBytes(bytes, offset, cellStarts[columnIndex]);
-      offset = writeBytes(bytes, offset, tagEnd);
-      offset = writeBytes(bytes, offset, VALUE_START);
+      if (!(value > -Infinity && value < Infinity)) continue;
+      offset = writeBytes(bytes, offset, (isEmpty ? firstCellStarts : nextCellStarts)[columnIndex]);
+      offset = writeBytes(bytes, offset, valueStart);
       offset = writeAscii(bytes, offset, String(value));
-      offset = writeBytes(bytes, offset, CELL_END);
+      isEmpty = false;
     }
-    offset = writeBytes(bytes, offset, ROW_END);
+    offset = writeBytes(bytes, offset, isEmpty ? EMPTY_ROW_END : ROW_END);
   }
   return bytes.subarray(0, offset);
 }

@@ -147,6 +147,12 @@ describe.each([
     ]);
   });
 
+  it('keeps the position of a row without any value', async () => {
+    const [{ data }] = await exportSheets(record([NaN, 2]), { bufferIds: ['x'] });
+
+    expect(data).toEqual([['x (m/s²)'], [null], [2]]);
+  });
+
   it('adds a sheet for selected buffers that no view shows', async () => {
     const sheets = await exportSheets(record([1]), { bufferIds: ['x', 'length'] });
 

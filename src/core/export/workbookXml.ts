@@ -9,7 +9,7 @@ const SPREADSHEET_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
 const RELATIONSHIP_NAMESPACE = `${SCHEMAS}/officeDocument/2006/relationships`;
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
-const BATCH_CELL_COUNT = 2048;
+const BATCH_CELL_COUNT = 1024;
 /** In characters. */
 const MIN_COLUMN_WIDTH = 14;
 const MAX_COLUMN_WIDTH = 50;

@@ -67,10 +67,12 @@ it("defaults to the decimal separator of the phone's region", async () => {
   expect(getLines(file)[1]).toMatch(/^0,\d+;-?\d,\d+;-?\d,\d+$/);
 });
 
-it('closes after sharing', async () => {
+it('stays open for another export after sharing', async () => {
   await exportFile(await openSheetWithThreeBuffers());
 
-  await waitFor(() => expect(screen.queryByText('Columns')).toBeNull());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /^Export \d+ rows$/ })).toBeEnabled(),
+  );
 });
 
 it('shows the empty state before the first sample', async () => {

@@ -45,7 +45,7 @@ export function ExportSheet({
   const [format, setFormat] = useState<ExportFormat>('csv');
   const [decimalSeparator, setDecimalSeparator] = useState(useSettings().decimalSeparator);
   const [chosenIds, setChosenIds] = useState(initialColumnIds);
-  const { state, start, cancel } = useExport(source, runName, onClose);
+  const { state, start, cancel } = useExport(source, runName);
 
   const hasMeasurements = columns.some(({ groupId, length }) => groupId !== null && length > 0);
   if (!hasMeasurements && state.status === 'idle') {

@@ -25,7 +25,7 @@ interface ExportTask {
 }
 
 /** Writes an export in slices and opens the share sheet. Unmounting cancels it. */
-export function useExport(source: RunSource, runName: string, onShared: () => void): ExportTask {
+export function useExport(source: RunSource, runName: string): ExportTask {
   const { clock, files } = useServices();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const abortController = useRef<AbortController | null>(null);
@@ -71,9 +71,10 @@ export function useExport(source: RunSource, runName: string, onShared: () => vo
       const file = await writeFile(options, signal);
       failure = 'share';
       setState({ status: 'sharing' });
-      // The sheet stays open meanwhile: iOS dismisses the share sheet with its presenter.
+      // The sheet stays open afterwards too. On iOS, `share` can resolve while the share sheet is
+      // still shown, and unmounting its presenter then leaves a modal that blocks all touches.
       await file.share(EXPORT_MIME_TYPES[options.format]);
-      if (!signal.aborted) onShared();
+      if (!signal.aborted) setState({ status: 'idle' });
     } catch (error) {
       if (error instanceof WorkbookSizeError) failure = 'workbookSize';
       if (!signal.aborted) setState({ status: 'failed', failure });

@@ -63,6 +63,14 @@ export class BlockReader {
     return { times, columns, frames };
   }
 
+  /** Stops requiring the values of other clocks that were superseded by `time`. */
+  skipHeldValues(time: number): void {
+    this.operands.forEach((operand, operandIndex) => {
+      if (typeof operand === 'number' || !isTimedBuffer(operand)) return;
+      if (operand.times !== this.clock.times) this.advanceHeldIndex(operand, operandIndex, time);
+    });
+  }
+
   private readHeldColumn(
     buffer: StreamBuffer,
     operandIndex: number,

@@ -104,6 +104,25 @@ describe('streams on different clocks', () => {
     expect(getValues(engine, 'sum')).toEqual([11, 12]);
   });
 
+  it('bounds the memory of a rolling operand while the clock operand is silent', () => {
+    const engine = createTestEngine([SUM_STEP], { maxLengths: { b: 100 } });
+    for (let second = 0; second < 200; second++) {
+      engine.advanceClock(second);
+      feedValues(engine, 'b', createTimes(100, 100, second), Array(100).fill(1));
+    }
+
+    expect(getBuffer(engine, 'b').times.storage.length).toBeLessThan(2000);
+  });
+
+  it('holds the earlier value for a clock sample that arrives late', () => {
+    const engine = createTestEngine([SUM_STEP], { maxLengths: { b: 1 } });
+    engine.advanceClock(10);
+    feedValues(engine, 'b', createTimes(10, 1), createTimes(10, 1));
+    feedValues(engine, 'a', [5.5], [100]);
+
+    expect(getValues(engine, 'sum')).toEqual([105]);
+  });
+
   it('gives the same result for any interleaving of the two inputs', async () => {
     const times = { a: createTimes(60, 20), b: createTimes(21, 7) };
     const runInOrder = (order) => {

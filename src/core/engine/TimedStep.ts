@@ -5,6 +5,8 @@ import { createProcessor, type TimedPlan } from './createProcessor';
 
 /** Sample time that one call of `analyzeSlice` covers at most. */
 const SLICE_SECONDS = 1;
+/** A sample of the clock operand that is up to this late still meets its own held values. */
+const MAX_DELAY_SECONDS = 10;
 
 export interface AnalysisContext {
   /** For each buffer, the time up to which no further value will be written. */
@@ -65,6 +67,7 @@ export class TimedStep {
     if (endTime > -Infinity) {
       this.passPausesBefore(endTime, pauseTimes);
       this.processor.advance?.(endTime);
+      this.reader?.skipHeldValues(endTime - MAX_DELAY_SECONDS);
     }
     for (const output of this.outputs) {
       if (output) watermarks.set(output, endTime);

@@ -160,3 +160,20 @@ it('does no work while paused', async () => {
 
   expect([clock.timerCount, simulator.activeInputs.size]).toEqual([0, 0]);
 });
+
+it('updates the sound when a button changes its parameter', async () => {
+  const experiment = parseExperiment({
+    audioOutput: { kind: 'tone', frequency: 'frequencyHz', volume: '0.1' },
+    buffers: [{ id: 'frequencyHz', initialValue: 440 }],
+  });
+  const clock = new ManualClock();
+  const simulator = new Simulator(clock);
+  const update = jest.fn();
+  simulator.audioOutput.start = async () => ({ update, stop() {} });
+  const session = new RunSession(experiment, simulator);
+  await session.play();
+  await clock.advance(1);
+  session.pressButton(['frequencyHz']);
+
+  expect(update).toHaveBeenCalledTimes(1);
+});

@@ -103,15 +103,15 @@ export class RunSession extends EngineController {
     this.dispatch({ type: 'dismissProblem' });
   }
 
-  override setParameter(bufferId: string, value: number): void {
-    super.setParameter(bufferId, value);
-    this.acquisition?.updateAudioOutput();
-  }
-
   override dispose(): void {
     this.endSegment();
     this.unsubscribeAppState();
     super.dispose();
+  }
+
+  protected override edit(applyChange: () => void): void {
+    super.edit(applyChange);
+    this.acquisition?.updateAudioOutput();
   }
 
   private startSegment(acquisition: Acquisition): void {

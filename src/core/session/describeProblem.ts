@@ -55,7 +55,10 @@ export function describeProblem(problem: RunProblem): ProblemText {
         message: "Turn on Location in your phone's settings, then press Play.",
       };
     case 'interrupted':
-      return { title: 'Paused by a call or another app', message: RESUME_HINT };
+      return {
+        title: 'Paused by a call or another app',
+        message: `Connecting or removing headphones also pauses a run. ${RESUME_HINT}`,
+      };
     case 'silent':
       return { title: `${name} stopped sending values`, message: RESUME_HINT };
     case 'failed':

@@ -26,24 +26,33 @@ export function getSnapTargets(trace: Trace, drawn: Points): SnapTargets {
   return { x: samples.map((sample) => sample.x), y: samples.map((sample) => sample.y) };
 }
 
-/** Returns the sample nearest to `x`; NaN coordinates if there is none. */
+/** Returns the nearest sample to `x` whose y is not NaN; NaN coordinates if there is none. */
 export function snapToSample(targets: SnapTargets, x: number): Sample {
-  return getSample(targets, findNearestIndex(targets, x));
+  const index = findNearestIndex(targets, x);
+  return { x: targets.x[index] ?? NaN, y: targets.y[index] ?? NaN };
 }
 
-/** Moves from `x` by `distance`, and by at least one sample in that direction. */
+/** Moves from `x` by `distance`, and by at least one sample in that direction if there is one. */
 export function stepCursor(targets: SnapTargets, x: number, distance: number): number {
+  const direction = distance < 0 ? -1 : 1;
   const startIndex = findNearestIndex(targets, x);
   const targetIndex = findNearestIndex(targets, x + distance);
-  const index = targetIndex === startIndex ? startIndex + Math.sign(distance) : targetIndex;
-  return getSample(targets, Math.max(0, Math.min(targets.x.length - 1, index))).x;
+  const index =
+    targetIndex === startIndex ? skipGap(targets, startIndex + direction, direction) : targetIndex;
+  return targets.x[index] ?? targets.x[startIndex] ?? NaN;
 }
 
-function findNearestIndex({ x: xValues }: SnapTargets, x: number): number {
-  const index = Math.min(xValues.length - 1, findFirstAbove(xValues, x));
-  return x - xValues[index - 1] < xValues[index] - x ? index - 1 : index;
+function findNearestIndex(targets: SnapTargets, x: number): number {
+  const aboveIndex = findFirstAbove(targets.x, x);
+  const previousIndex = skipGap(targets, aboveIndex - 1, -1);
+  const nextIndex = skipGap(targets, aboveIndex, 1);
+  if (nextIndex === targets.x.length) return previousIndex;
+  return x - targets.x[previousIndex] < targets.x[nextIndex] - x ? previousIndex : nextIndex;
 }
 
-function getSample(targets: SnapTargets, index: number): Sample {
-  return { x: targets.x[index] ?? NaN, y: targets.y[index] ?? NaN };
+/** Returns the first index from `startIndex` on whose y is not NaN; it may be out of bounds. */
+function skipGap({ y }: SnapTargets, startIndex: number, direction: -1 | 1): number {
+  let index = startIndex;
+  while (y[index] !== y[index]) index += direction;
+  return index;
 }

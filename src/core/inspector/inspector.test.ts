@@ -91,6 +91,24 @@ describe('cursors', () => {
     expect(stepCursor(targets, 2, 0.001)).toBe(4);
   });
 
+  const targetsWithGap = { x: [1, 2, 3, 4, 5], y: [10, NaN, NaN, 40, NaN] };
+
+  it.each([
+    [2.1, 1],
+    [2.9, 4],
+    [5, 4],
+  ])('snaps %d past a gap to the value at %d', (x, expected) => {
+    expect(snapToSample(targetsWithGap, x).x).toBe(expected);
+  });
+
+  it.each([
+    [1, 0.001, 4],
+    [4, -1, 1],
+    [4, 1, 4],
+  ])('steps from %d by %d across a gap to %d', (x, distance, expected) => {
+    expect(stepCursor(targetsWithGap, x, distance)).toBe(expected);
+  });
+
   it('snaps to NaN without samples', () => {
     expect(snapToSample({ x: [], y: [] }, 1)).toEqual({ x: NaN, y: NaN });
   });

@@ -54,3 +54,17 @@ it('leaves the source run unchanged when a control is corrected', () => {
 it('reports the range that a rolling input still holds', () => {
   expect(getRetainedRange(recordRun({ a: 20 }))).toEqual([expect.closeTo(8.1), 10]);
 });
+
+it('skips a long gap between two samples', () => {
+  const run = createTestEngine([]);
+  feedValues(run, 'a', [1, 10_000], [1, 2]);
+
+  expect([...reanalyzeRun(run, [0, 10_000])].length).toBeLessThan(10);
+});
+
+it('includes the negative times of an imported recording in the retained range', () => {
+  const run = createTestEngine([]);
+  feedValues(run, 'a', [-2, -1, 3], [1, 2, 3]);
+
+  expect(getRetainedRange(run)).toEqual([-2, 3]);
+});

@@ -24,10 +24,15 @@ interface RecordedInput {
 
 /** Returns the run times for which every input's samples are still stored. */
 export function getRetainedRange(run: RunData): Range {
-  const startTimes = listRecordedInputs(run)
-    .filter((input) => input.startIndex > 0 && input.id !== AUDIO_OUTPUT_ID)
-    .map((input) => input.times[0]);
-  return [Math.max(0, ...startTimes), run.durationSeconds];
+  const inputs = listRecordedInputs(run).filter(
+    ({ id, times }) => id !== AUDIO_OUTPUT_ID && times.length > 0,
+  );
+  // An imported recording may start at a negative time.
+  const runStartTime = Math.min(0, ...inputs.map(({ times }) => times[0]));
+  const rollingStartTimes = inputs
+    .filter(({ startIndex }) => startIndex > 0)
+    .map(({ times }) => times[0]);
+  return [Math.max(runStartTime, ...rollingStartTimes), run.durationSeconds];
 }
 
 /**
@@ -47,7 +52,10 @@ export function* reanalyzeRun(
   let time = startTime;
   for (const segmentEndTime of [...segmentEndTimes, endTime]) {
     while (time < segmentEndTime) {
-      time = Math.min(segmentEndTime, time + SLICE_SECONDS);
+      const nextSampleTime = Math.min(
+        ...inputs.map(({ times }, i) => times[cursors[i]] ?? Infinity),
+      );
+      time = Math.min(segmentEndTime, Math.max(time, nextSampleTime) + SLICE_SECONDS);
       inputs.forEach((input, index) => {
         const endPosition = Math.max(cursors[index], findFirstAbove(input.times, time));
         engine.appendSamples(input.id, readBatch(input, cursors[index], endPosition, startTime));

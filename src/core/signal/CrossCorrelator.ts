@@ -14,10 +14,20 @@ export interface CorrelationOptions {
   lagRange: [min: number, max: number] | null;
 }
 
+/** The spectrum of `values` after resampling to `interval`. */
+interface Reference {
+  values: Float64Array;
+  interval: number;
+  spectrum: Float64Array;
+}
+
+/** Relative difference up to which two sample intervals count as equal. */
+const INTERVAL_TOLERANCE = 1e-6;
+
 /** Computes c[k] = Σ a[i]·b[i+k] over the lag, in the unit of the signals' x axis. */
 export class CrossCorrelator {
   /** A reference such as a chirp stays the same for many windows. */
-  private reference: { values: Float64Array; spectrum: Float64Array } | null = null;
+  private reference: Reference | null = null;
 
   constructor(private readonly options: CorrelationOptions) {}
 
@@ -30,9 +40,13 @@ export class CrossCorrelator {
 
     const lagCount = periodSampleCount || first.values.length + second.values.length - 1;
     const size = getTransformSize(lagCount);
-    const isCached = this.reference?.values === a.y && this.reference.spectrum.length === 2 * size;
+    const isCached =
+      this.reference?.values === a.y &&
+      this.reference.spectrum.length === 2 * size &&
+      Math.abs(this.reference.interval / first.interval - 1) < INTERVAL_TOLERANCE;
     if (!this.reference || !isCached) {
-      this.reference = { values: a.y, spectrum: transformPeriods(first.values, size) };
+      const spectrum = transformPeriods(first.values, size);
+      this.reference = { values: a.y, interval: first.interval, spectrum };
     }
     const circular = correlateSpectra(
       this.reference.spectrum,

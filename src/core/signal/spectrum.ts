@@ -15,7 +15,7 @@ export interface Spectrum {
   /** Interpolated between bins. The peak values are NaN for a constant signal. */
   peakFrequency: number;
   peakAmplitude: number;
-  /** Height of the peak above the median of its surroundings. */
+  /** Height of the peak above the median of its surroundings; 0 for a drift. */
   peakProminenceDecibels: number;
 }
 
@@ -24,6 +24,8 @@ const BISECTION_STEP_COUNT = 24;
 /** A peak below this fraction of the mean is the rounding error of removing that mean. */
 const ROUNDING_FRACTION = 1e-12;
 const MAX_PROMINENCE_DECIBELS = 200;
+/** A peak at fewer cycles per window cannot be told from a drift or a step. */
+const MIN_CYCLE_COUNT = 1.7;
 
 export class SpectrumAnalyzer {
   private weights: Float64Array = new Float64Array(0);
@@ -42,22 +44,21 @@ export class SpectrumAnalyzer {
     const binCount = Math.min(size / 2 + 1, endBin + BACKGROUND_RADIUS_BINS);
     const magnitudes = getMagnitudes(spectrum, binCount, (hasHannWindow ? 4 : 2) / values.length);
 
-    const bin = findMaxIndex(magnitudes, Math.max(1, startBin), endBin);
+    const bin = findPeakBin(magnitudes, startBin, endBin);
     const height = magnitudes[bin] > Math.abs(mean) * ROUNDING_FRACTION ? magnitudes[bin] : NaN;
     const getResponse = (offsetBins: number): number =>
       getWindowResponse((offsetBins * values.length) / size, hasHannWindow);
     const offsetBins = Number.isNaN(height) ? NaN : findPeakOffset(magnitudes, bin, getResponse);
     const background = getLocalBackground(magnitudes, bin, BACKGROUND_RADIUS_BINS);
+    const isDrift = ((bin + offsetBins) * values.length) / size < MIN_CYCLE_COUNT;
+    const prominence = isDrift ? 0 : 20 * Math.log10(height / background);
     const selectedMagnitudes = magnitudes.slice(startBin, endBin);
     return {
       frequencies: createAxis(startBin, selectedMagnitudes.length, binWidth),
       magnitudes: selectedMagnitudes,
       peakFrequency: (bin + offsetBins) * binWidth,
       peakAmplitude: height / getResponse(offsetBins),
-      peakProminenceDecibels: Math.min(
-        MAX_PROMINENCE_DECIBELS,
-        20 * Math.log10(height / background),
-      ),
+      peakProminenceDecibels: Math.min(MAX_PROMINENCE_DECIBELS, prominence),
     };
   }
 
@@ -91,6 +92,15 @@ function getMagnitudes(spectrum: Float64Array, binCount: number, scale: number):
     magnitudes[bin] = scale * sqrt(real * real + imaginary * imaginary);
   }
   return magnitudes;
+}
+
+/** Returns the highest bin of the range, other than bin 0 and the flanks of peaks outside it. */
+function findPeakBin(magnitudes: Float64Array, startBin: number, endBin: number): number {
+  let start = Math.max(1, startBin);
+  let end = endBin;
+  while (start > 1 && magnitudes[start] < magnitudes[start - 1]) start += 1;
+  while (magnitudes[end - 1] < magnitudes[end]) end -= 1;
+  return findMaxIndex(magnitudes, start, end);
 }
 
 /** Magnitude response to a sine that is `offset` cycles per window away; 1 at offset 0. */

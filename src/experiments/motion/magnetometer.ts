@@ -5,12 +5,9 @@ import { ACCELERATION_TIME_BUFFER, defineVectorInput } from './vectorInput';
 const field = defineThreeAxisSensor('magnetometer', 'field', 'Magnetic field');
 const fieldIds = ['fieldX', 'fieldY', 'fieldZ'];
 const [graphView, , tableView] = field.views;
-// Only the compass needs the direction of gravity, so the run keeps just its latest values.
-const GRAVITY_LENGTH = 100;
 const gravity = defineVectorInput('accelerometer', 'acceleration', {
   rateHz: 25,
   timeId: 'accelerationTime',
-  maxLength: GRAVITY_LENGTH,
 });
 
 export const magnetometer = defineExperiment({
@@ -34,7 +31,7 @@ export const magnetometer = defineExperiment({
   buffers: [
     ...field.buffers,
     { id: 'heading', name: 'Heading', unit: '°' },
-    { ...ACCELERATION_TIME_BUFFER, maxLength: GRAVITY_LENGTH },
+    ACCELERATION_TIME_BUFFER,
     ...gravity.buffers,
   ],
   steps: [{ op: 'heading', inputs: [...fieldIds, ...gravity.axisIds], outputs: ['heading'] }],

@@ -1,5 +1,6 @@
 import { getStatus } from '@/core/display/readouts';
 import { Engine } from '@/core/engine/Engine';
+import { getRetainedRange } from '@/core/reanalysis/reanalyzeRun';
 import { runScene } from '@dev/simulation/runScene';
 import { sampleSensor } from '@dev/simulation/sampleSensor';
 import { createTimes, finishRun, getLastValue } from '@test/engineHelpers';
@@ -37,6 +38,12 @@ function expectAllWithin(actual, expected, tolerance) {
 }
 
 describe('raw sensors', () => {
+  it('magnetometer keeps the whole run for re-analysis', async () => {
+    const { session } = await record('magnetometer', 6);
+
+    expect(getRetainedRange(session.run)[0]).toBe(0);
+  });
+
   it('acceleration reads g between two shakes', async () => {
     expectWithin(
       (await record('acceleration', 8)).getLastValue('accelerationMagnitude'),
@@ -100,6 +107,27 @@ describe('spectra', () => {
     const run = await record('acceleration-spectrum', 4, { scene });
 
     expectWithin(run.getLastValue('peakFrequencyHz'), 7, 0.02);
+  });
+
+  it.each(['x', 'y', 'z'])('finds a vibration along %s if the other axes are constant', (axis) => {
+    const engine = new Engine(findExperiment('acceleration-spectrum'));
+    const times = createTimes(600, 200);
+    const constant = times.map(() => 1);
+    const vibration = times.map((t) => Math.sin(2 * Math.PI * 7 * t));
+    const channels = { x: constant, y: constant, z: constant, [axis]: vibration };
+    engine.appendSamples('accelerometer', { times, channels });
+    finishRun(engine);
+
+    expectWithin(getLastValue(engine, 'peakFrequencyHz'), 7, 0.02);
+  });
+
+  it('gives no frequency while the phone is turned slowly', async () => {
+    const scene = createScene({
+      magnetometer: (t) => ({ x: 20 * Math.cos(t / 5), y: 20 * Math.sin(t / 5), z: -45 }),
+    });
+    const run = await record('magnetic-spectrum', 8, { scene });
+
+    expect(run.getValues('peakFrequencyHz').filter(Number.isFinite)).toEqual([]);
   });
 
   it('never gives a frequency for noise', async () => {

@@ -16,7 +16,6 @@ interface VectorInputOptions {
   rateHz: number;
   /** Id of the time buffer, which the caller defines. */
   timeId: string;
-  maxLength?: number;
 }
 
 export const TIME_BUFFER: BufferSource = { id: 'time', name: 'Time', unit: 's' };
@@ -31,13 +30,12 @@ export const ACCELERATION_TIME_BUFFER: BufferSource = {
 export function defineVectorInput(
   kind: InputKind,
   idPrefix: string,
-  { rateHz, timeId, maxLength }: VectorInputOptions,
+  { rateHz, timeId }: VectorInputOptions,
 ): VectorInput {
   const buffers = INPUT_KIND_DESCRIPTORS[kind].channels.map(({ key, name, unit }) => ({
     id: idPrefix + key[0].toUpperCase() + key.slice(1),
     name,
     unit,
-    maxLength,
   }));
   const [x, y, z, magnitude] = buffers.map(({ id }) => id);
   return {

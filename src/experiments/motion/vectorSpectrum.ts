@@ -17,7 +17,10 @@ interface SpectrumOptions {
 
 /** Returns a formula for the buffer `idPrefix` of the axis with the highest peak. */
 function selectStrongestAxis(idPrefix: string): string {
-  return `amplitudeX >= max(amplitudeY, amplitudeZ) ? ${idPrefix}X : amplitudeY >= amplitudeZ ? ${idPrefix}Y : ${idPrefix}Z`;
+  // A constant axis has a NaN amplitude, which fails every comparison.
+  const isXStrongest = 'amplitudeX > 0 && !(amplitudeY > amplitudeX || amplitudeZ > amplitudeX)';
+  const isYStronger = 'amplitudeY > 0 && !(amplitudeZ > amplitudeY)';
+  return `${isXStrongest} ? ${idPrefix}X : ${isYStronger} ? ${idPrefix}Y : ${idPrefix}Z`;
 }
 
 /** Analyses each axis of a sensor, so that the result does not depend on how the phone lies. */

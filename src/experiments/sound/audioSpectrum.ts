@@ -46,7 +46,11 @@ export const audioSpectrum = defineExperiment({
       params: { sampleCount: 4096, minFrequencyHz: 20, maxFrequencyHz: 20_000 },
     },
     defineFormula('spectrumDecibels', '20 * log10(amplitude)'),
-    defineFormula('hasTone', 'prominenceDecibels > 16'),
+    // Room noise rises towards low frequencies, where it stands out from the bins above it.
+    defineFormula(
+      'hasTone',
+      'prominenceDecibels > 16 + 20 * log10(max(1, 500 / strongestFrequencyHz))',
+    ),
     defineFormula('peakFrequencyHz', 'hasTone ? strongestFrequencyHz : none'),
     ...waveform.steps,
   ],

@@ -3,6 +3,9 @@ import { ENVELOPE_LENGTH, MICROPHONE_INPUTS, SOUND_BUFFER, THRESHOLD_ELEMENTS } 
 
 /** A flight of 3 m. A longer interval is the wait between two drops. */
 const MAX_FLIGHT_SECONDS = 1.6;
+const HOLD_OFF_SECONDS = 0.08;
+/** A shorter interval may be two flights, with the bounce between them lost in the hold-off. */
+const MIN_FLIGHT_SECONDS = 2 * HOLD_OFF_SECONDS;
 
 export const bounce = defineExperiment({
   id: 'bounce',
@@ -45,12 +48,12 @@ export const bounce = defineExperiment({
       op: 'threshold',
       inputs: ['loudness', 'thresholdLevel'],
       outputs: ['bounceTime'],
-      params: { hysteresis: 0.005, holdOffSeconds: 0.08 },
+      params: { hysteresis: 0.005, holdOffSeconds: HOLD_OFF_SECONDS },
     },
     { op: 'timer', inputs: ['bounceTime'], outputs: ['flightSeconds'] },
     defineFormula(
       'heightCentimeters',
-      `flightSeconds < ${MAX_FLIGHT_SECONDS} ? 100 * 9.81 * flightSeconds ^ 2 / 8 : none`,
+      `flightSeconds > ${MIN_FLIGHT_SECONDS} && flightSeconds < ${MAX_FLIGHT_SECONDS} ? 100 * 9.81 * flightSeconds ^ 2 / 8 : none`,
     ),
     { op: 'previous', inputs: ['heightCentimeters'], outputs: ['previousHeight'] },
     defineFormula(

@@ -1,7 +1,9 @@
 import { getBuffer } from '@/core/buffers/RunData';
 import { getReadout, getStatus } from '@/core/display/readouts';
 import { Engine } from '@/core/engine/Engine';
+import { selectSamples } from '@/core/engine/SampleBatch';
 import { measureToneErrors } from '@dev/simulation/measureToneErrors';
+import { Random } from '@dev/simulation/Random';
 import { runScene } from '@dev/simulation/runScene';
 import { recordEchoes } from '@dev/simulation/scenes/sound/echoRoom';
 import {
@@ -74,6 +76,22 @@ describe('audio-spectrum', () => {
   it('shows no peak frequency for noise', async () => {
     const run = await runScene(audioSpectrum, { durationSeconds: 3, scene: NOISE_SCENE });
     expect(run.getValues('peakFrequencyHz').filter(Number.isFinite)).toEqual([]);
+  });
+
+  it('shows no peak frequency for the low rumble of a room', async () => {
+    const random = new Random(5);
+    let pressure = 0;
+    // White noise through a first-order low-pass at about 50 Hz.
+    const getRumble = () => (pressure += 0.0065 * (random.getGaussian(0.1) - pressure));
+    const scene = createRoomScene([getRumble], 0.0001);
+    const run = await runScene(audioSpectrum, { durationSeconds: 3, scene });
+    expect(run.getValues('peakFrequencyHz').filter(Number.isFinite)).toEqual([]);
+  });
+
+  it('finds a 50 Hz hum', async () => {
+    const scene = createRoomScene([createTone(50, [0.02, 0.01, 0.01])]);
+    const run = await runScene(audioSpectrum, { durationSeconds: 0.5, scene });
+    expect(run.getLastValue('peakFrequencyHz')).toBeCloseTo(50, 0);
   });
 
   it.each([44_100, 48_000])(
@@ -155,6 +173,18 @@ describe('sound-level', () => {
     expect(run.getLastValue('maxDecibels')).toBeCloseTo(80, 1);
   });
 
+  it('applies an offset to the maximum and the average after the history has rolled over', async () => {
+    const buffers = soundLevel.buffers.map((buffer) => ({ ...buffer, maxLength: 3 }));
+    const scene = createRoomScene([createTone(300, [0.1])]);
+    const options = { durationSeconds: 1, scene, parameters: { offsetDecibels: 120 } };
+    const run = await runScene({ ...soundLevel, buffers }, options);
+    await correctParameter(run, 'offsetDecibels', 100);
+    await run.session.play();
+    await run.clock.advance(0.5);
+    const actual = ['maxDecibels', 'averageDecibels'].map(run.getLastValue);
+    expect(actual).toEqual([expect.closeTo(80, 1), expect.closeTo(80, 1)]);
+  });
+
   it('reports clipping', async () => {
     const scene = createRoomScene([createTone(300, [2])]);
     const run = await runScene(soundLevel, { durationSeconds: 0.5, scene });
@@ -195,6 +225,21 @@ describe('sonar', () => {
     const run = await runScene(sonar, { durationSeconds: 3, scene: NOISE_SCENE });
     expect(run.getValues('distanceMeters').filter(Number.isFinite)).toEqual([]);
     expect(getStatusText(run)).toBe('No echo');
+  });
+
+  it('recovers from a dropout in the first window', async () => {
+    const signal = recordEchoes(() => 2, 0.01);
+    const scene = createScene((context) => {
+      const generateSamples = signal(context);
+      return (endSeconds) => {
+        const batch = generateSamples(endSeconds);
+        const indices = [...batch.times.keys()];
+        const isKept = (index) => Math.abs(batch.times[index] - 0.08) > 0.002;
+        return selectSamples(batch, indices.filter(isKept));
+      };
+    });
+    const run = await runScene(sonar, { durationSeconds: 0.6, scene });
+    expect(run.getLastValue('distanceMeters')).toBeCloseTo(2, 2);
   });
 
   it('applies a speed of sound that is corrected after the measurement', async () => {
@@ -269,6 +314,17 @@ describe('bounce', () => {
   it('does not take the wait between two drops for a flight', async () => {
     const run = await runScene(bounce, { durationSeconds: 15 });
     expect(run.getLastValue('meanKeptPercent')).toBeCloseTo(100 * KEPT_ENERGY_FRACTION, 0);
+  });
+
+  it('leaves out the last bounces, which are too quick to tell apart', async () => {
+    const impacts = [];
+    for (let seconds = 0.2, flight = 0.4; flight > 0.02; flight *= Math.sqrt(0.8)) {
+      impacts.push({ seconds, amplitude: 0.3 });
+      seconds += flight;
+    }
+    const scene = createRoomScene([createImpacts(impacts, 0.004)]);
+    const run = await runScene(bounce, { durationSeconds: 4, scene });
+    expect(run.getLastValue('meanKeptPercent')).toBeCloseTo(80, 1);
   });
 
   it('warns when a missed bounce spoils the average', async () => {

@@ -24,6 +24,7 @@ export const soundLevel = defineExperiment({
     defineHistory('fullScaleDecibels', 'Uncalibrated level', 'dBFS'),
     defineHistory('peakAmplitude', 'Amplitude'),
     defineHistory('levelDecibels', 'Sound level', 'dB'),
+    defineHistory('maxFullScaleDecibels', 'Uncalibrated maximum', 'dBFS'),
     defineHistory('maxDecibels', 'Maximum', 'dB'),
     defineHistory('power', 'Relative power'),
     defineHistory('meanPower', 'Average relative power'),
@@ -33,10 +34,11 @@ export const soundLevel = defineExperiment({
   steps: [
     { op: 'level', inputs: ['sound'], outputs: ['fullScaleDecibels', '', 'peakAmplitude'] },
     defineFormula('levelDecibels', 'fullScaleDecibels + offsetDecibels'),
-    { op: 'max', inputs: ['levelDecibels'], outputs: ['maxDecibels'] },
-    defineFormula('power', '10 ^ (levelDecibels / 10)'),
+    { op: 'max', inputs: ['fullScaleDecibels'], outputs: ['maxFullScaleDecibels'] },
+    defineFormula('maxDecibels', 'maxFullScaleDecibels + offsetDecibels'),
+    defineFormula('power', '10 ^ (fullScaleDecibels / 10)'),
     { op: 'average', inputs: ['power'], outputs: ['meanPower'] },
-    defineFormula('averageDecibels', '10 * log10(meanPower)'),
+    defineFormula('averageDecibels', '10 * log10(meanPower) + offsetDecibels'),
     defineFormula('status', `peakAmplitude >= ${CLIPPING_LEVEL} ? 2 : offsetDecibels != 0`),
   ],
   views: [

@@ -32,13 +32,13 @@ function getDirectMagnitudes(values, size) {
 }
 
 describe('fft', () => {
-  it('equals the direct sum over the input, zero-padded to the next power of two', () => {
+  it('equals the direct sum over the input, zero-padded to the next power of two', async () => {
     const valuesArbitrary = fc.array(fc.integer({ min: -99, max: 99 }), {
       minLength: 3,
       maxLength: 40,
       size: 'max',
     });
-    fc.assert(
+    await fc.assert(
       fc.property(valuesArbitrary, (values) => {
         const engine = runFft(createTimes(values.length, 1), values, { window: 'none' });
         const expected = getDirectMagnitudes(values, 2 ** Math.ceil(Math.log2(values.length)));
@@ -57,17 +57,20 @@ describe('fft', () => {
   it.each([
     ['an unpadded', 256],
     ['a padded', 150],
-  ])('interpolates frequency and amplitude between the bins of %s window', (_, sampleCount) => {
-    const times = createTimes(400, 100);
-    fc.assert(
-      fc.property(fc.double({ min: 10, max: 40, noNaN: true }), (frequencyHz) => {
-        const engine = runFft(times, sampleSine(times, frequencyHz, 2), { sampleCount });
-        expect(getLastValue(engine, 'peak')).toBeCloseTo(frequencyHz, 3);
-        expect(getLastValue(engine, 'amplitude')).toBeCloseTo(2, 3);
-      }),
-      { numRuns: 15 },
-    );
-  });
+  ])(
+    'interpolates frequency and amplitude between the bins of %s window',
+    async (_, sampleCount) => {
+      const times = createTimes(400, 100);
+      await fc.assert(
+        fc.property(fc.double({ min: 10, max: 40, noNaN: true }), (frequencyHz) => {
+          const engine = runFft(times, sampleSine(times, frequencyHz, 2), { sampleCount });
+          expect(getLastValue(engine, 'peak')).toBeCloseTo(frequencyHz, 3);
+          expect(getLastValue(engine, 'amplitude')).toBeCloseTo(2, 3);
+        }),
+        { numRuns: 15 },
+      );
+    },
+  );
 
   it.each([100, 30])('finds the frequency of jittered %d Hz data with no parameters', (rateHz) => {
     const random = new Random(1);
@@ -102,6 +105,31 @@ describe('fft', () => {
     expect(getLastValue(engine, 'peak')).toBeCloseTo(20, 2);
     expect(Math.min(...getValues(engine, 'frequency'))).toBeGreaterThanOrEqual(10);
     expect(Math.max(...getValues(engine, 'frequency'))).toBeLessThanOrEqual(30);
+  });
+
+  it.each([
+    ['below', 9.5],
+    ['above', 30.5],
+  ])('does not take the flank of a peak %s the frequency range for a peak', (_, outsideHz) => {
+    const times = createTimes(600, 100);
+    const weakSine = sampleSine(times, 20, 0.002);
+    const values = sampleSine(times, outsideHz).map((value, index) => value + weakSine[index]);
+    const params = { sampleCount: 512, minFrequencyHz: 10, maxFrequencyHz: 30 };
+    expect(getLastValue(runFft(times, values, params), 'peak')).toBeCloseTo(20, 1);
+  });
+
+  it('gives a drift no prominence', () => {
+    const times = createTimes(500, 100);
+    expect(getLastValue(runFft(times, times), 'prominence')).toBe(0);
+  });
+
+  it('yields nothing for the first few milliseconds after a pause', () => {
+    const times = createTimes(195, 1000);
+    const engine = runFft(times, sampleSine(times, 100));
+    const expected = getValues(engine, 'peak');
+    const resumedTimes = createTimes(10, 1000, 0.195);
+    feedValues(engine, 'a', resumedTimes, sampleSine(resumedTimes, 100));
+    expect(getValues(engine, 'peak')).toEqual(expected);
   });
 
   it('transforms an array over its own axis', () => {

@@ -28,7 +28,8 @@ export const fft: OperationDescriptor = {
     `${SAMPLE_COUNT_DETAILS} The mean is removed, the window applied, and the result zero-padded ` +
     'to the next power of two. A sine of amplitude A peaks at A. Peak frequency and amplitude are ' +
     "interpolated between bins with the window's own response. The prominence is the height of " +
-    'the peak above the median of the 81 bins around it; white noise stays below about 15 dB.',
+    'the peak above the median of the 81 bins around it; white noise stays below about 15 dB, ' +
+    'and a drift has 0 dB.',
   inputs: [{ name: 'Signal', kinds: SIGNAL_KINDS }],
   outputs: [
     { name: 'Spectrum', unit: '{0}' },

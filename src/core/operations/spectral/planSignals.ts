@@ -11,6 +11,8 @@ const MAX_SAMPLE_COUNT = 65_536;
 const FULL_RATE_SAMPLE_COUNT = 8192;
 /** n samples span only n − 1 intervals, so a full window is slightly shorter than its setting. */
 const FULL_WINDOW_FRACTION = 0.99;
+/** A run may resume just before a grid time, when a window is too short for a usable result. */
+const MIN_PARTIAL_WINDOW_SECONDS = 0.05;
 
 export const SIGNAL_KINDS: readonly BufferKind[] = ['stream', 'array'];
 export const EMPTY_FRAME: Frame = { x: new Float64Array(0), y: new Float64Array(0) };
@@ -29,7 +31,8 @@ export const SAMPLE_COUNT_PARAMETER: ParameterDescriptor = {
 export const SAMPLE_COUNT_DETAILS =
   `A stream contributes its latest \`sampleCount\` samples (if 0, its \`maxLength\` up to ` +
   `${MAX_SAMPLE_COUNT}, else ${DEFAULT_SAMPLE_COUNT}), an array all of its values. Samples are ` +
-  'interpolated onto an even grid, which bridges NaN. A window of one sample yields nothing.';
+  'interpolated onto an even grid, which bridges NaN. A window that is not full yet yields ' +
+  `nothing until it spans ${MIN_PARTIAL_WINDOW_SECONDS} s.`;
 
 /** Receives one frame per operand, and returns one value per output. */
 export type AnalyzeSignals = (signals: Frame[]) => readonly (number | Frame)[];
@@ -58,11 +61,17 @@ export function planSignals(
     };
   }
 
+  const sampleCount = Math.min(
+    MAX_SAMPLE_COUNT,
+    params.getNumber('sampleCount') || operands[streamIndex].maxLength || DEFAULT_SAMPLE_COUNT,
+  );
+
   function createWindowAnalyzer(): WindowAnalyzer {
     const analyze = createAnalyzer();
     return {
       analyze({ times, columns, frames }) {
-        if (times.length < 2) return null;
+        const spanSeconds = times[times.length - 1] - times[0];
+        if (times.length < sampleCount && spanSeconds < MIN_PARTIAL_WINDOW_SECONDS) return null;
         return analyze(
           operands.map(({ kind }, index) =>
             kind === 'stream' ? { x: times, y: columns[index] } : (frames[index] ?? EMPTY_FRAME),
@@ -72,10 +81,6 @@ export function planSignals(
     };
   }
 
-  const sampleCount = Math.min(
-    MAX_SAMPLE_COUNT,
-    params.getNumber('sampleCount') || operands[streamIndex].maxLength || DEFAULT_SAMPLE_COUNT,
-  );
   const hopSeconds = getHopSeconds(sampleCount);
   const plan = planWindow({
     outputs,

@@ -15,7 +15,8 @@ const PANEL_CSS = `
 
 /** Picks the scene that suits the experiment in the address bar. */
 export function chooseSceneForPage(): Scene | undefined {
-  return findSceneForExperiment(location.pathname.split('/').pop() ?? '');
+  const duplicatedId = new URLSearchParams(location.search).get('duplicate');
+  return findSceneForExperiment(duplicatedId ?? location.pathname.split('/').pop() ?? '');
 }
 
 /** The "Simulated sensors" marker, which opens to switch scenes and faults. */

@@ -34,7 +34,15 @@ export class Series {
 
   /** Returns a view without copying. Its values never change, whatever happens to the series. */
   getRange(startIndex: number, endIndex: number): Float64Array {
-    return this.storage.subarray(startIndex - this.storageOffset, endIndex - this.storageOffset);
+    const { storage, storageOffset } = this;
+    const start = Math.min(storage.length, Math.max(0, startIndex - storageOffset));
+    const length = Math.max(0, Math.min(storage.length, endIndex - storageOffset) - start);
+    // In Hermes 0.12, `subarray` takes time in proportion to the length; this constructor does not.
+    return new Float64Array(
+      storage.buffer,
+      storage.byteOffset + start * storage.BYTES_PER_ELEMENT,
+      length,
+    );
   }
 
   push(value: number): void {

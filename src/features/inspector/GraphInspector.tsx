@@ -88,6 +88,8 @@ export function GraphInspector({ element, source, onClose }: GraphInspectorProps
   );
   return (
     <Modal
+      // An opaque modal would detach the root view on iOS, and with it the safe-area updates.
+      transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { createReadOnlySource, type RunSource } from '@/core/session/RunSource';
@@ -22,6 +22,7 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
   const [inspectedElement, setInspectedElement] = useState<ViewElement | null>(null);
   // The view beneath the inspector keeps its scroll position, but receives no updates.
   const coveredSource = useMemo(() => createReadOnlySource(source.run), [source]);
+  const scrollViewRef = useRef<ScrollView>(null);
   const viewIndex = Math.min(selectedIndex, views.length - 1);
   return (
     <View style={styles.container}>
@@ -34,11 +35,15 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
             label: title || `View ${value + 1}`,
           }))}
           value={viewIndex}
-          onChange={setSelectedIndex}
+          onChange={(index) => {
+            setSelectedIndex(index);
+            scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+          }}
           style={styles.tabs}
         />
       )}
       <ScrollView
+        ref={scrollViewRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: useBottomPadding() }]}

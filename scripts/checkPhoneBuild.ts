@@ -2,11 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 const BUNDLE_DIRECTORY = 'build/bundles';
+const LIBRARY_MANIFEST_PATTERN =
+  '{modules/*,node_modules/*,node_modules/@*/*}/android/src/main/AndroidManifest.xml';
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACCESS_LOCAL_NETWORK',
+  'ACCESS_NETWORK_STATE',
   'CAMERA',
   'HIGH_SAMPLING_RATE_SENSORS',
   'INTERNET',
@@ -53,6 +56,19 @@ function checkBundles(): void {
   }
 }
 
+/** Applies Gradle's merge rule to the app's manifest and those of the libraries in node_modules. */
+function getMergedPermissions(appManifest: string): string[] {
+  const libraryManifests = globSync(LIBRARY_MANIFEST_PATTERN).map((path) =>
+    readFileSync(path, 'utf8'),
+  );
+  const declarations = [appManifest, ...libraryManifests]
+    .flatMap((manifest) => [...manifest.matchAll(/<uses-permission\s[^>]*\.(\w+)"[^>]*>/g)])
+    .map(([tag, name]) => ({ name, isRemoved: tag.includes('tools:node="remove"') }));
+  const names = new Set(declarations.map(({ name }) => name));
+  for (const { name, isRemoved } of declarations) if (isRemoved) names.delete(name);
+  return [...names];
+}
+
 function checkManifests(): void {
   // Prebuild may rewrite package.json.
   const packageJson = readFileSync('package.json');
@@ -60,12 +76,14 @@ function checkManifests(): void {
   writeFileSync('package.json', packageJson);
 
   const manifest = readFileSync('android/app/src/main/AndroidManifest.xml', 'utf8');
-  const permissions = [...manifest.matchAll(/<uses-permission [^>]*\.(\w+)"[^>]*>/g)]
-    .filter(([tag]) => !tag.includes('tools:node="remove"'))
-    .map(([, name]) => name);
+  const permissions = getMergedPermissions(manifest);
   assertSameItems('Android permissions', permissions, EXPECTED_ANDROID_PERMISSIONS);
   if (!manifest.includes('android:allowBackup="false"')) {
     throw new Error('android:allowBackup must be "false"');
+  }
+  // A right-to-left layout would mirror a graph's axis labels, but not its Skia canvas.
+  if (!manifest.includes('android:supportsRtl="false"')) {
+    throw new Error('android:supportsRtl must be "false"');
   }
 
   const infoPlist = readFileSync('ios/PhysicsLab/Info.plist', 'utf8');

@@ -13,7 +13,14 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
   const palette = usePalette();
   const percent = Math.round(fraction * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuenow={percent}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
       <View style={styles.labels}>
         <Text variant="label">{label}</Text>
         <Text variant="label" tone="secondaryText" isNumeric>

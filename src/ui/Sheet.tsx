@@ -8,6 +8,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -18,22 +19,28 @@ import { RADIUS, SPACING, usePalette } from './theme';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
+/** In a shorter window, a fixed footer and the keyboard would leave no room for the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 interface SheetProps {
   title: string;
   onClose(): void;
   children?: ReactNode;
-  /** Stays visible below the scrolling content. */
+  /** Stays visible below the scrolling content, or scrolls with it on a phone in landscape. */
   footer?: ReactNode;
 }
 
 /**
  * A bottom sheet, open while it is mounted. The backdrop, a downward drag and Android's back button
  * close it. It disappears without animation, so that iOS can present the next modal at once.
+ *
+ * Do not unmount it while a share sheet or picker may be on top of it: iOS would dismiss only that
+ * one, and leave this modal empty, blocking all touches.
  */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFooterFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
 
@@ -89,8 +96,11 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
             style={styles.scrollView}
           >
             {children}
+            {footer && !isFooterFixed && <View style={styles.footer}>{footer}</View>}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && isFooterFixed && (
+            <View style={[styles.footer, styles.fixedFooter]}>{footer}</View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -126,5 +136,6 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.lg, paddingHorizontal: 20, paddingVertical: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: 20, paddingTop: SPACING.lg },
+  footer: { gap: SPACING.sm },
+  fixedFooter: { paddingHorizontal: 20, paddingTop: SPACING.lg },
 });

@@ -3,9 +3,9 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useServices } from '@/services/ServicesContext';
@@ -34,6 +34,15 @@ function ThemedStack(): ReactElement {
   const systemScheme = useColorScheme();
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  // The native stack paints this background behind its screens, where transitions reveal it.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.isDark,
+      colors: { ...DefaultTheme.colors, background: palette.background },
+    }),
+    [palette],
+  );
 
   useEffect(() => SplashScreen.hide(), []);
 
@@ -41,14 +50,15 @@ function ThemedStack(): ReactElement {
     <PaletteContext value={palette}>
       <HapticsContext value={haptics ? system.playHaptic : null}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            // A swipe from anywhere would take over the drags of sliders and graphs on iOS.
-            fullScreenGestureEnabled: false,
-            contentStyle: { backgroundColor: palette.background },
-          }}
-        />
+        <ThemeProvider value={navigationTheme}>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              // A swipe from anywhere would take over the drags of sliders and graphs on iOS.
+              fullScreenGestureEnabled: false,
+            }}
+          />
+        </ThemeProvider>
       </HapticsContext>
     </PaletteContext>
   );

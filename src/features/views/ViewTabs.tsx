@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { createReadOnlySource, type RunSource } from '@/core/session/RunSource';
 import { useBottomPadding } from '@/ui/Screen';
@@ -22,7 +22,7 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
   const [inspectedElement, setInspectedElement] = useState<ViewElement | null>(null);
   // The view beneath the inspector keeps its scroll position, but receives no updates.
   const coveredSource = useMemo(() => createReadOnlySource(source.run), [source]);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const viewIndex = Math.min(selectedIndex, views.length - 1);
   return (
     <View style={styles.container}>

@@ -23,10 +23,11 @@ export function ExperimentMenu({ experiment, onDeleted }: ExperimentMenuProps): 
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
   const sharing = useShareExperiment(experiment);
 
-  async function shareExperiment(): Promise<void> {
-    // iOS cannot present the share sheet while the menu is being dismissed.
+  function shareExperiment(): void {
+    // The menu stays open: iOS presents the share sheet from it, and can still be showing the share
+    // sheet when the task resolves.
     setSheet('menu');
-    if (await sharing.start()) setSheet(null);
+    void sharing.start();
   }
 
   const items: MenuItem[] = [
@@ -36,7 +37,7 @@ export function ExperimentMenu({ experiment, onDeleted }: ExperimentMenuProps): 
       label: 'Share',
       caption: sharing.error ?? undefined,
       icon: Share,
-      onPress: () => void shareExperiment(),
+      onPress: shareExperiment,
     },
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setSheet('delete') },
   ];

@@ -7,8 +7,8 @@ import { useServices } from '@/services/ServicesContext';
 import { getImportRoute } from '../importFile/redirectSystemPath';
 
 interface FileTask {
-  /** Resolves to whether the task ran and succeeded. A second call during the task does nothing. */
-  start(): Promise<boolean>;
+  /** Never rejects. A second call during the task does nothing. */
+  start(): Promise<void>;
   /** In the user's words. */
   error: string | null;
 }
@@ -43,8 +43,8 @@ function useFileTask(errorMessage: string, runTask: () => Promise<void>): FileTa
   const [hasFailed, setHasFailed] = useState(false);
   const isRunning = useRef(false);
 
-  async function start(): Promise<boolean> {
-    if (isRunning.current) return false;
+  async function start(): Promise<void> {
+    if (isRunning.current) return;
     isRunning.current = true;
     const hasSucceeded = await runTask().then(
       () => true,
@@ -52,7 +52,6 @@ function useFileTask(errorMessage: string, runTask: () => Promise<void>): FileTa
     );
     isRunning.current = false;
     setHasFailed(!hasSucceeded);
-    return hasSucceeded;
   }
 
   return { start, error: hasFailed ? errorMessage : null };

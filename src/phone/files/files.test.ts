@@ -1,8 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { createFileService } from '.';
+import { getDisplayName } from '../../../modules/physics-lab-device';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../../../modules/physics-lab-device', () => ({
+  getDisplayName: jest.fn(async () => null),
+}));
 
 beforeEach(() => jest.mocked(shareAsync).mockReset());
 
@@ -86,6 +90,14 @@ it('reports the name, size and bytes of an opened file', async () => {
 
   expect(actual).toMatchObject({ name: 'lab 1.zip', sizeBytes: 3 });
   expect([...(await actual.readBytes())]).toEqual([4, 5, 6]);
+});
+
+it('names an Android document by its display name, not by the id in its URI', async () => {
+  jest.mocked(getDisplayName).mockResolvedValueOnce('Gyroscope.csv');
+
+  const actual = await createFileService().openFile('content://downloads/document/msf%3A12');
+
+  expect(actual.name).toBe('Gyroscope.csv');
 });
 
 it('deletes earlier copies from the iOS inbox when a file is opened', async () => {

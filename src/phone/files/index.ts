@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileService, ReadableFile, TemporaryFile } from '@/services/files';
+import { getDisplayName } from '../../../modules/physics-lab-device';
 
 const OUTPUT_DIRECTORY_NAME = 'outgoing';
 /** iOS copies each file that another app hands over into this subdirectory of Documents. */
@@ -52,7 +53,8 @@ async function pickFile(): Promise<string | null> {
 async function openFile(uri: string): Promise<ReadableFile> {
   const file = new File(uri);
   deleteOtherInboxFiles(file.name);
-  return { name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+  const name = (await getDisplayName(uri)) ?? file.name;
+  return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
 }
 
 function deleteOtherInboxFiles(keptFileName: string): void {

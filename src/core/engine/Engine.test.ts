@@ -224,6 +224,18 @@ describe('tables', () => {
     expect(getValues(createTable([2, 3]), 'squared')).toEqual([4, 9]);
   });
 
+  it('ignores a press while the value is NaN', () => {
+    expect(getValues(createTable([2, NaN, 3]), 'kept')).toEqual([2, 3]);
+  });
+
+  it('allows a press only once there is a value', () => {
+    const engine = createTable([]);
+    const isAllowedWhileEmpty = engine.canPressButton(['kept']);
+    feedValues(engine, 'a', [1], [2]);
+
+    expect([isAllowedWhileEmpty, engine.canPressButton(['kept'])]).toEqual([false, true]);
+  });
+
   it('leaves its rows unchanged when a parameter changes', () => {
     const engine = createTable([2, 3]);
     engine.setParameter('factor', 10);

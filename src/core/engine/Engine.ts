@@ -119,8 +119,17 @@ export class Engine implements RunData {
     this.changeStaticBuffers(() => buffer.setValues([value]));
   }
 
-  /** Adds a row to each table among a button's `bindings`, and 1 to each parameter. */
+  /** Whether every value that the button with these `bindings` would add to a table exists. */
+  canPressButton(bindings: readonly string[]): boolean {
+    return this.findTableColumns(bindings).every(({ latestValue }) => !Number.isNaN(latestValue));
+  }
+
+  /**
+   * Adds a row to each table among a button's `bindings`, and 1 to each parameter. Does nothing
+   * unless `canPressButton`.
+   */
   pressButton(bindings: readonly string[]): void {
+    if (!this.canPressButton(bindings)) return;
     this.editTables(bindings, (values, latestValue) => [...values, latestValue]);
     for (const bufferId of bindings.filter((id) => this.isControl(id))) {
       this.setParameter(bufferId, getBuffer(this, bufferId).getLastValue() + 1);
@@ -171,16 +180,25 @@ export class Engine implements RunData {
     bufferIds: readonly string[],
     editColumn: (values: number[], latestOperandValue: number) => number[],
   ): void {
-    const clockIds = bufferIds.map((bufferId) => getBuffer(this, bufferId).clockId);
     this.changeStaticBuffers(() => {
-      for (const { operands, columns } of this.steps.tableSteps) {
-        columns.forEach((column, index) => {
-          if (!column || !clockIds.includes(column.clockId)) return;
-          const latestValue = getLastOperandValue(operands[index]);
-          column.setValues(editColumn([...column.getValues()], latestValue));
-        });
+      for (const { column, latestValue } of this.findTableColumns(bufferIds)) {
+        column.setValues(editColumn([...column.getValues()], latestValue));
       }
     });
+  }
+
+  /** Returns the appended columns of the tables among `bufferIds`, with their operands' values. */
+  private findTableColumns(
+    bufferIds: readonly string[],
+  ): { column: StaticBuffer; latestValue: number }[] {
+    const clockIds = bufferIds.map((bufferId) => getBuffer(this, bufferId).clockId);
+    return this.steps.tableSteps.flatMap(({ operands, columns }) =>
+      columns.flatMap((column, index) =>
+        column && clockIds.includes(column.clockId)
+          ? [{ column, latestValue: getLastOperandValue(operands[index]) }]
+          : [],
+      ),
+    );
   }
 
   private changeStaticBuffers(applyChange: () => void): void {

@@ -30,6 +30,10 @@ export class EngineController implements RunSource, RunControls {
     this.edit(() => this.run.setParameter(bufferId, value));
   }
 
+  canPressButton(bindings: readonly string[]): boolean {
+    return this.run.canPressButton(bindings);
+  }
+
   pressButton(bindings: readonly string[]): void {
     this.run.analyze();
     this.edit(() => this.run.pressButton(bindings));

@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../common/Emitter';
 
 export interface RunControls {
   setParameter(bufferId: string, value: number): void;
+  /** False while a value that the button would add to a table is missing. */
+  canPressButton(bindings: readonly string[]): boolean;
   pressButton(bindings: readonly string[]): void;
   deleteTableRow(bufferId: string, rowIndex: number): void;
   clearTable(bufferId: string): void;

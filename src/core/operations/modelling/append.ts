@@ -9,7 +9,8 @@ export const append: OperationDescriptor = {
   help: 'Keeps the latest values as a table row each time you press a button.',
   details:
     'If a button is bound to an output, the outputs are the columns of a table that survives ' +
-    'Clear. Otherwise each output is a stream of every new sample.',
+    'Clear; a press is ignored while an input is NaN. Without a button, each output is a stream ' +
+    'of every new sample.',
   inputs: COLUMN_NUMBERS.map((number) => ({
     name: `Value ${number}`,
     kinds: NUMBER_KINDS,

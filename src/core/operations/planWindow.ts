@@ -22,6 +22,60 @@ export interface WindowOptions {
   createAnalyzer(): WindowAnalyzer;
 }
 
+/** Selects the first sample of each cell of a fixed time grid. */
+class TimeGrid {
+  /** The next selected sample is the first one after this time. */
+  private cellEndTime = -Infinity;
+
+  constructor(private readonly hopSeconds: number) {}
+
+  /** Returns the selected indices of `times`, which continue those of the previous call. */
+  selectIndices(times: Float64Array): number[] {
+    const indices: number[] = [];
+    let index = findFirstAbove(times, this.cellEndTime);
+    while (index < times.length) {
+      indices.push(index);
+      const time = times[index];
+      this.cellEndTime = Math.max(time, Math.ceil(time / this.hopSeconds) * this.hopSeconds);
+      index = findFirstAbove(times, this.cellEndTime);
+    }
+    return indices;
+  }
+}
+
+/** A result of all samples since the start of the run. */
+export interface RunningResult {
+  addSamples(block: SampleBlock, startIndex: number, endIndex: number): void;
+  getResults(): number[];
+}
+
+/** Plans a step that emits a running result on the grid of `planWindow`, and holds no samples. */
+export function planRunningResult(
+  outputs: readonly EventOutput[],
+  createResult: () => RunningResult,
+): StepPlan {
+  return {
+    mode: 'event',
+    outputs,
+    rateHz: 1 / MIN_HOP_SECONDS,
+    createProcessor(emit) {
+      const result = createResult();
+      const grid = new TimeGrid(MIN_HOP_SECONDS);
+      return {
+        process(block) {
+          let startIndex = 0;
+          for (const index of grid.selectIndices(block.times)) {
+            result.addSamples(block, startIndex, index + 1);
+            emit(block.times[index], result.getResults());
+            startIndex = index + 1;
+          }
+          result.addSamples(block, startIndex, block.times.length);
+        },
+      };
+    },
+  };
+}
+
 /** Plans a step that is evaluated at the first sample of each cell of a fixed time grid. */
 export function planWindow(options: WindowOptions): StepPlan {
   const hopSeconds = Math.max(options.hopSeconds ?? 0, MIN_HOP_SECONDS);
@@ -29,7 +83,7 @@ export function planWindow(options: WindowOptions): StepPlan {
     mode: 'event',
     outputs: options.outputs,
     rateHz: 1 / hopSeconds,
-    createProcessor: (emit) => new WindowProcessor(options, hopSeconds, emit),
+    createProcessor: (emit) => new WindowProcessor(options, new TimeGrid(hopSeconds), emit),
   };
 }
 
@@ -37,12 +91,10 @@ class WindowProcessor implements EventProcessor {
   private readonly analyzer: WindowAnalyzer;
   private readonly times = new Series();
   private columns: Series[] = [];
-  /** The next window ends at the first sample after this time. */
-  private gridTime = -Infinity;
 
   constructor(
     private readonly options: WindowOptions,
-    private readonly hopSeconds: number,
+    private readonly grid: TimeGrid,
     private readonly emit: Emit,
   ) {
     this.analyzer = options.createAnalyzer();
@@ -54,13 +106,9 @@ class WindowProcessor implements EventProcessor {
     this.times.append(block.times);
     this.columns.forEach((column, index) => column.append(block.columns[index]));
 
-    let index = findFirstAbove(block.times, this.gridTime);
-    while (index < block.times.length) {
-      const time = block.times[index];
+    for (const index of this.grid.selectIndices(block.times)) {
       const values = this.analyzer.analyze(this.getWindow(blockStartIndex + index + 1, block));
-      if (values) this.emit(time, values);
-      this.gridTime = Math.max(time, Math.ceil(time / this.hopSeconds) * this.hopSeconds);
-      index = findFirstAbove(block.times, this.gridTime);
+      if (values) this.emit(block.times[index], values);
     }
   }
 

@@ -1,10 +1,9 @@
-import { findFirstAbove } from '../../common/binarySearch';
 import { fitCurve } from '../../fitting/fitCurve';
 import { LinearFit } from '../../fitting/LinearFit';
 import { FIT_MODELS, getFitModel } from '../../fitting/models';
 import { runAllSlices } from '../../fitting/slices';
 import type { Estimate, FitModel, LinearModel } from '../../fitting/types';
-import { MIN_HOP_SECONDS, planWindow } from '../planWindow';
+import { planRunningResult, planWindow } from '../planWindow';
 import type { EventOutput, OperationDescriptor, SampleBlock, StepPlan } from '../types';
 
 const PARAMETER_NUMBERS = [1, 2, 3, 4, 5];
@@ -101,32 +100,14 @@ function planArrayFit(model: FitModel): StepPlan {
 }
 
 function planRunningFit(model: LinearModel): StepPlan {
-  return {
-    mode: 'event',
-    outputs: STREAM_OUTPUTS,
-    rateHz: 1 / MIN_HOP_SECONDS,
-    createProcessor(emit) {
-      const runningFit = new LinearFit(model);
-      let gridTime = -Infinity;
-      return {
-        process(block) {
-          const { times } = block;
-          const [x, y] = getStreamAxes(block);
-          let startIndex = 0;
-          let index = findFirstAbove(times, gridTime);
-          while (index < times.length) {
-            const time = times[index];
-            runningFit.addPoints(x, y, startIndex, index + 1);
-            emit(time, toOutputs(runningFit.solve()?.parameters));
-            gridTime = Math.max(time, Math.ceil(time / MIN_HOP_SECONDS) * MIN_HOP_SECONDS);
-            startIndex = index + 1;
-            index = findFirstAbove(times, gridTime);
-          }
-          runningFit.addPoints(x, y, startIndex, times.length);
-        },
-      };
-    },
-  };
+  return planRunningResult(STREAM_OUTPUTS, () => {
+    const runningFit = new LinearFit(model);
+    return {
+      addSamples: (block, startIndex, endIndex) =>
+        runningFit.addPoints(...getStreamAxes(block), startIndex, endIndex),
+      getResults: () => toOutputs(runningFit.solve()?.parameters),
+    };
+  });
 }
 
 function getStreamAxes({ times, columns }: SampleBlock): [Float64Array, Float64Array] {

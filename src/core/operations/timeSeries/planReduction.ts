@@ -1,6 +1,11 @@
 import { findFirstAbove } from '../../common/binarySearch';
 import type { BufferInfo } from '../../experiment/plan';
-import { MIN_HOP_SECONDS, planWindow, type WindowAnalyzer } from '../planWindow';
+import {
+  planRunningResult,
+  planWindow,
+  type RunningResult,
+  type WindowAnalyzer,
+} from '../planWindow';
 import type {
   Emit,
   EventOutput,
@@ -50,12 +55,7 @@ export function planReduction(
     };
   }
   if (rateHz > MAX_PER_SAMPLE_RATE_HZ) {
-    return {
-      mode: 'event',
-      outputs,
-      rateHz: 1 / MIN_HOP_SECONDS,
-      createProcessor: (emit) => createGridProcessor(createAccumulator(), emit),
-    };
+    return planRunningResult(outputs, () => createRunningResult(createAccumulator()));
   }
   return {
     mode: 'sample',
@@ -115,25 +115,13 @@ function createSampleProcessor(accumulator: Accumulator): SampleProcessor {
   };
 }
 
-/** Emits on the grid of `planWindow`, without holding any samples. */
-function createGridProcessor(accumulator: Accumulator, emit: Emit): EventProcessor {
-  let gridTime = -Infinity;
+function createRunningResult(accumulator: Accumulator): RunningResult {
   return {
-    process(block) {
-      const { times } = block;
+    addSamples(block, startIndex, endIndex) {
       const { x, y } = getAxes(block);
-      let startIndex = 0;
-      let index = findFirstAbove(times, gridTime);
-      while (index < times.length) {
-        const time = times[index];
-        accumulator.addRange(x, y, startIndex, index + 1);
-        emit(time, accumulator.getResults());
-        startIndex = index + 1;
-        gridTime = Math.max(time, Math.ceil(time / MIN_HOP_SECONDS) * MIN_HOP_SECONDS);
-        index = findFirstAbove(times, gridTime);
-      }
-      accumulator.addRange(x, y, startIndex, times.length);
+      accumulator.addRange(x, y, startIndex, endIndex);
     },
+    getResults: () => accumulator.getResults(),
   };
 }
 

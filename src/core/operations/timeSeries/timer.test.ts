@@ -52,3 +52,12 @@ describe('with a sparse input', () => {
     expect(getLastValue(engine, 'second')).toBe(1.75);
   });
 });
+
+it.each([
+  ['without an input', []],
+  ['while timing', ['a']],
+])('emits at most an hour of readouts for a gap of years %s', (_, inputs) => {
+  const engine = createTestEngine([{ op: 'timer', inputs, outputs: ['', 'elapsed'] }]);
+  feedValues(engine, 'a', [0, 1.7e9], [0, 1.7e9]);
+  expect(getBuffer(engine, 'elapsed').length).toBeLessThan(36_100);
+});

@@ -1,6 +1,8 @@
 import type { Emit, EventProcessor, OperationDescriptor, SampleBlock } from '../types';
 
 const READOUT_RATE_HZ = 10;
+/** Bounds the work at a gap in a recording, such as a jump from 0 to a Unix time. */
+const MAX_BACKLOG_SECONDS = 3600;
 const LATE_OFFSET_SECONDS = 1e-6;
 const INTERVAL_GROUP = 0;
 const READOUT_GROUP = 1;
@@ -55,11 +57,17 @@ export const timer: OperationDescriptor = {
   },
 };
 
+/** Returns the index of the oldest readout that is still emitted once `time` is reached. */
+function getOldestTickIndex(time: number): number {
+  return Math.ceil((time - MAX_BACKLOG_SECONDS) * READOUT_RATE_HZ);
+}
+
 function createRunTimer(emit: Emit): EventProcessor {
   let tickIndex = 1;
   return {
     process() {},
     advance(time) {
+      tickIndex = Math.max(tickIndex, getOldestTickIndex(time));
       for (; tickIndex / READOUT_RATE_HZ <= time; tickIndex++) {
         const tickTime = tickIndex / READOUT_RATE_HZ;
         emit(tickTime, [tickTime, tickTime]);
@@ -85,7 +93,7 @@ class Stopwatch implements EventProcessor {
       const time = times[i];
       const eventTime = eventTimes[i];
       if (Number.isNaN(eventTime)) continue;
-      this.emitTicks((tickTime) => tickTime < time);
+      this.emitTicks(time, false);
 
       const interval = this.startTime === null ? null : eventTime - this.startTime;
       if (interval !== null) this.emit(time, [interval, NaN], INTERVAL_GROUP);
@@ -98,7 +106,7 @@ class Stopwatch implements EventProcessor {
   }
 
   advance(time: number): void {
-    this.emitTicks((tickTime) => tickTime <= time);
+    this.emitTicks(time, true);
   }
 
   startSegment(): void {
@@ -106,10 +114,11 @@ class Stopwatch implements EventProcessor {
   }
 
   /** A stopped stopwatch emits no ticks, except for one initial 0. */
-  private emitTicks(isDue: (tickTime: number) => boolean): void {
+  private emitTicks(endTime: number, isEndIncluded: boolean): void {
+    this.tickIndex = Math.max(this.tickIndex, getOldestTickIndex(endTime));
     while (this.startTime !== null || this.readoutTime === -Infinity) {
       const tickTime = this.tickIndex / READOUT_RATE_HZ;
-      if (!isDue(tickTime)) return;
+      if (isEndIncluded ? tickTime > endTime : tickTime >= endTime) return;
       this.emitReadout(tickTime, tickTime - (this.startTime ?? tickTime));
     }
   }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { Engine } from '@/core/engine/Engine';
 import { selectSamples } from '@/core/engine/SampleBatch';
 import { validateExperiment } from '@/core/experiment/validateExperiment';
+import { listColumns } from '@/core/export/columns';
 import { RunSession } from '@/core/session/RunSession';
 import { ManualClock } from '@dev/fakes/ManualClock';
 import { findSceneForExperiment } from '@dev/simulation/scenes';
@@ -35,6 +36,12 @@ it.each(CASES)('%s is a valid experiment file', (_, experiment) => {
   const actual = validateExperiment(JSON.parse(JSON.stringify(experiment)));
 
   expect(actual).toEqual({ status: 'valid', experiment });
+});
+
+it.each(CASES)('%s exports no two columns under the same header', (_, experiment) => {
+  const headers = listColumns(new Engine(experiment)).map(({ header }) => header);
+
+  expect(headers).toEqual([...new Set(headers)]);
 });
 
 it.each(CASES)('%s gives the same results for any split into batches', async (_, experiment) => {

@@ -64,8 +64,7 @@ it('imports any values that it exported, under any names, on two clocks', async 
 
 const recordedExperiments = BUILT_IN_EXPERIMENTS.filter(
   ({ inputs }) =>
-    inputs.length > 0 &&
-    inputs.every(({ outputs, cameraMeasure }) => outputs.t && cameraMeasure !== 'rowLuminance'),
+    inputs.length > 0 && inputs.every(({ cameraMeasure }) => cameraMeasure !== 'rowLuminance'),
 );
 
 it.each(recordedExperiments)('imports the export of $id to the same samples', (experiment) => {

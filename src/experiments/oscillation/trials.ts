@@ -42,7 +42,7 @@ export function defineTrials(options: TrialsOptions): Trials {
   };
   return {
     buffers: [
-      { id: columnId, name: variable.name, unit: variable.unit },
+      { id: columnId, name: `${variable.name} kept`, unit: variable.unit },
       { id: 'trialPeriodSquared', name: 'T²', unit: 's²' },
       { id: 'trialMean', name: `Mean of ${variable.name}`, unit: variable.unit },
       { id: 'trialSpread', name: `Spread of ${variable.name}`, unit: variable.unit },

@@ -3,7 +3,7 @@ import {
   defineHistory,
   ENVELOPE_LENGTH,
   MICROPHONE_INPUTS,
-  SOUND_BUFFER,
+  SOUND_BUFFERS,
   THRESHOLD_ELEMENTS,
 } from './parts';
 
@@ -28,7 +28,7 @@ export const acousticStopwatch = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     { id: 'thresholdLevel', name: 'Threshold', initialValue: 0.1 },
     { id: 'loudness', name: 'Loudness', maxLength: ENVELOPE_LENGTH },
     { id: 'relativeLoudness', name: 'Loudness ÷ threshold', maxLength: ENVELOPE_LENGTH },

@@ -1,5 +1,5 @@
 import { defineExperiment, defineFormula, type ElementSource } from '../defineExperiment';
-import { defineHistory, defineWaveform, MICROPHONE_INPUTS, SOUND_BUFFER } from './parts';
+import { defineHistory, defineWaveform, MICROPHONE_INPUTS, SOUND_BUFFERS } from './parts';
 
 const waveform = defineWaveform(0.01);
 const FREQUENCY_AXIS: Partial<ElementSource> = {
@@ -26,7 +26,7 @@ export const audioSpectrum = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     { id: 'maxFrequencyHz', name: 'Show up to', unit: 'Hz', initialValue: 3000 },
     { id: 'isLogarithmic', name: 'Logarithmic frequency', initialValue: 0 },
     { id: 'frequencyHz', name: 'Frequency', unit: 'Hz' },

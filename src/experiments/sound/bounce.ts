@@ -1,5 +1,5 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { ENVELOPE_LENGTH, MICROPHONE_INPUTS, SOUND_BUFFER, THRESHOLD_ELEMENTS } from './parts';
+import { ENVELOPE_LENGTH, MICROPHONE_INPUTS, SOUND_BUFFERS, THRESHOLD_ELEMENTS } from './parts';
 
 /** A flight of 3 m. A longer interval is the wait between two drops. */
 const MAX_FLIGHT_SECONDS = 1.6;
@@ -28,7 +28,7 @@ export const bounce = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     { id: 'thresholdLevel', name: 'Threshold', initialValue: 0.05 },
     { id: 'loudness', name: 'Loudness', maxLength: ENVELOPE_LENGTH },
     { id: 'bounceTime', name: 'Time of the bounce', unit: 's' },

@@ -2,7 +2,7 @@ import { defineExperiment, defineFormula } from '../defineExperiment';
 import {
   defineHistory,
   MICROPHONE_INPUTS,
-  SOUND_BUFFER,
+  SOUND_BUFFERS,
   SPEED_OF_SOUND_BUFFER,
   SPEED_OF_SOUND_SLIDER,
 } from './parts';
@@ -26,7 +26,7 @@ export const doppler = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     SPEED_OF_SOUND_BUFFER,
     { id: 'restFrequencyHz', name: 'Frequency at rest', unit: 'Hz', initialValue: 1000 },
     defineHistory('strongestFrequencyHz', 'Strongest frequency', 'Hz'),

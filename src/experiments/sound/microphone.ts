@@ -1,5 +1,11 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { CLIPPING_LEVEL, defineHistory, defineWaveform } from './parts';
+import {
+  CLIPPING_LEVEL,
+  defineHistory,
+  defineSoundBuffers,
+  defineWaveform,
+  MICROPHONE_INPUTS,
+} from './parts';
 
 const ONE_SECOND_OF_SAMPLES = 48_000;
 const waveform = defineWaveform(0.02);
@@ -20,10 +26,9 @@ export const microphone = defineExperiment({
     physics:
       'Sound is air pressure that rises and falls hundreds of times a second. The microphone measures it about 48 000 times a second, on a scale from −1 to 1. Like an oscilloscope, the app starts each picture at the same point of the wave, so a steady note stands still.',
   },
-  inputs: [{ id: 'input1', kind: 'microphone', outputs: { t: 'time', value: 'sound' } }],
+  inputs: MICROPHONE_INPUTS,
   buffers: [
-    { id: 'time', name: 'Time', unit: 's', maxLength: ONE_SECOND_OF_SAMPLES },
-    { id: 'sound', name: 'Sound', maxLength: ONE_SECOND_OF_SAMPLES },
+    ...defineSoundBuffers(ONE_SECOND_OF_SAMPLES),
     ...waveform.buffers,
     { id: 'shownMilliseconds', name: 'Time shown', unit: 'ms', initialValue: 10 },
     defineHistory('peakAmplitude', 'Amplitude'),

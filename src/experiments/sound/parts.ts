@@ -9,11 +9,19 @@ export const ENVELOPE_LENGTH = 200_000;
 export const CLIPPING_LEVEL = 0.99;
 
 export const MICROPHONE_INPUTS: BuiltInSource['inputs'] = [
-  { id: 'input1', kind: 'microphone', outputs: { value: 'sound' } },
+  { id: 'input1', kind: 'microphone', outputs: { t: 'time', value: 'sound' } },
 ];
 
-/** Steps hold their own windows, so the buffer keeps only a short excerpt for export. */
-export const SOUND_BUFFER: BufferSource = { id: 'sound', name: 'Sound', maxLength: 4096 };
+/** Returns the buffers that `MICROPHONE_INPUTS` write. */
+export function defineSoundBuffers(maxLength: number): BufferSource[] {
+  return [
+    { id: 'time', name: 'Time', unit: 's', maxLength },
+    { id: 'sound', name: 'Sound', maxLength },
+  ];
+}
+
+/** Steps hold their own windows, so the buffers keep only a short excerpt for export. */
+export const SOUND_BUFFERS = defineSoundBuffers(4096);
 
 export const SPEED_OF_SOUND_BUFFER: BufferSource = {
   id: 'speedOfSound',

@@ -1,5 +1,5 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { defineHistory, MICROPHONE_INPUTS, SOUND_BUFFER } from './parts';
+import { defineHistory, MICROPHONE_INPUTS, SOUND_BUFFERS } from './parts';
 
 export const pitch = defineExperiment({
   id: 'pitch',
@@ -19,7 +19,7 @@ export const pitch = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     defineHistory('pitchFrequencyHz', 'Frequency', 'Hz'),
     defineHistory('periodMilliseconds', 'Period', 'ms'),
     defineHistory('tuningCents', 'Tuning', 'cents'),

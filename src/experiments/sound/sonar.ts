@@ -3,7 +3,7 @@ import { defineExperiment, defineFormula } from '../defineExperiment';
 import {
   defineHistory,
   MICROPHONE_INPUTS,
-  SOUND_BUFFER,
+  SOUND_BUFFERS,
   SPEED_OF_SOUND_BUFFER,
   SPEED_OF_SOUND_SLIDER,
 } from './parts';
@@ -35,7 +35,7 @@ export const sonar = defineExperiment({
     bufferId: 'chirp',
   },
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     SPEED_OF_SOUND_BUFFER,
     { id: 'chirp', name: 'Chirp' },
     { id: 'lagSeconds', name: 'Lag', unit: 's' },

@@ -1,5 +1,5 @@
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { CLIPPING_LEVEL, defineHistory, MICROPHONE_INPUTS, SOUND_BUFFER } from './parts';
+import { CLIPPING_LEVEL, defineHistory, MICROPHONE_INPUTS, SOUND_BUFFERS } from './parts';
 
 export const soundLevel = defineExperiment({
   id: 'sound-level',
@@ -19,7 +19,7 @@ export const soundLevel = defineExperiment({
   },
   inputs: MICROPHONE_INPUTS,
   buffers: [
-    SOUND_BUFFER,
+    ...SOUND_BUFFERS,
     { id: 'offsetDecibels', name: 'Calibration offset', unit: 'dB', initialValue: 0 },
     defineHistory('fullScaleDecibels', 'Uncalibrated level', 'dBFS'),
     defineHistory('peakAmplitude', 'Amplitude'),

@@ -102,6 +102,12 @@ it('gives no number for a phone at rest', async () => {
   expect(run.getValues('gravity').filter(Number.isFinite)).toEqual([]);
 });
 
+it.each([12, 15, 39])('gives no number while the phone is only held (seed %d)', async (seed) => {
+  const run = await recordSwing({ releaseSeconds: Infinity, seed }, 30);
+
+  expect(run.getValues('gravity').filter(Number.isFinite)).toEqual([]);
+});
+
 it.each([
   // The phone's size alone: 0.15² / (12 · 0.8²).
   [0, 0.00293],

@@ -36,6 +36,8 @@ const trials = defineTrials({
 /** Amplitude in radians of the angle's fundamental. */
 const FUNDAMENTAL = '(angularVelocityAmplitude * periodSeconds / (2 * pi))';
 const ANGLE = '(amplitudeDegrees * pi / 180)';
+/** A hand can repeat itself for a few cycles, but far less exactly than a free swing. */
+const MAY_BE_HAND_MOTION = `periodStatus == ${PERIODICITY_STATUS.fewCycles} && periodUncertaintySeconds > 0.008 * periodSeconds`;
 
 export const pendulum = defineExperiment({
   id: 'pendulum',
@@ -80,7 +82,7 @@ export const pendulum = defineExperiment({
     ),
     defineFormula(
       'periodSquared',
-      '(amplitudeCorrection ? smallSwingPeriodSeconds : periodSeconds)^2',
+      `${MAY_BE_HAND_MOTION} ? none : (amplitudeCorrection ? smallSwingPeriodSeconds : periodSeconds)^2`,
     ),
     defineFormula('gravity', '4 * pi^2 * lengthMeters / periodSquared'),
     defineFormula(

@@ -3,6 +3,9 @@ import { Engine } from '@/core/engine/Engine';
 import { selectSamples } from '@/core/engine/SampleBatch';
 import { validateExperiment } from '@/core/experiment/validateExperiment';
 import { listColumns } from '@/core/export/columns';
+import { runAllSlices } from '@/core/fitting/slices';
+import { copyRunForCorrection } from '@/core/reanalysis/copyRunForCorrection';
+import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
 import { RunSession } from '@/core/session/RunSession';
 import { ManualClock } from '@dev/fakes/ManualClock';
 import { findSceneForExperiment } from '@dev/simulation/scenes';
@@ -24,6 +27,8 @@ async function recordScene(experiment, durationSeconds) {
   return { run: session.run, deliveries: appendSamples.mock.calls };
 }
 
+const hasMicrophone = ({ inputs }) => inputs.some(({ kind }) => kind === 'microphone');
+
 function getAllValues(run) {
   return [...run.buffers].map(([id, buffer]) => [id, buffer.getValues().join()]);
 }
@@ -44,9 +49,16 @@ it.each(CASES)('%s exports no two columns under the same header', (_, experiment
   expect(headers).toEqual([...new Set(headers)]);
 });
 
+it.each(CASES)('%s gives the same results when it is analysed again', async (_, experiment) => {
+  const { run } = await recordScene(experiment, hasMicrophone(experiment) ? 0.6 : 4);
+  const range = getRetainedRange(run);
+  const actual = range[0] > 0 ? copyRunForCorrection(run) : runAllSlices(reanalyzeRun(run, range));
+
+  expect(getAllValues(actual)).toEqual(getAllValues(run));
+});
+
 it.each(CASES)('%s gives the same results for any split into batches', async (_, experiment) => {
-  const hasAudio = experiment.inputs.some(({ kind }) => kind === 'microphone');
-  const { run, deliveries } = await recordScene(experiment, hasAudio ? 1.5 : 7);
+  const { run, deliveries } = await recordScene(experiment, hasMicrophone(experiment) ? 1.5 : 7);
   const expected = getAllValues(run);
 
   const cutArbitrary = fc.tuple(fc.double({ min: 0, max: 1, noNaN: true }), fc.boolean());

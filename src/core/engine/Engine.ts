@@ -5,6 +5,7 @@ import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
 import { AUDIO_OUTPUT_ID } from '../experiment/plan';
 import { getWrittenBufferIds, planExperiment } from '../experiment/planExperiment';
 import { type Experiment, MAX_BUFFER_LENGTH } from '../experiment/schema';
+import { copyTimedBuffer } from './copyTimedBuffer';
 import { createBuffers } from './createBuffers';
 import { createSteps, getLastOperandValue, type Steps } from './createSteps';
 import { findStepsToRecompute } from './findStepsToRecompute';
@@ -30,6 +31,7 @@ export class Engine implements RunData {
   private readonly steps: Steps;
   /** The last value passed to `advanceClock`. */
   private clockSeconds = -Infinity;
+  private copiedStatistics: RunData['inputStatistics'] | null = null;
 
   constructor(readonly experiment: Experiment) {
     const { plan, issues } = planExperiment(experiment);
@@ -52,6 +54,7 @@ export class Engine implements RunData {
   }
 
   get inputStatistics(): ReadonlyMap<string, InputStatistics> {
+    if (this.copiedStatistics) return this.copiedStatistics;
     return new Map([...this.writers].map(([id, writer]) => [id, writer.getStatistics()]));
   }
 
@@ -61,6 +64,11 @@ export class Engine implements RunData {
       ({ kind, definition, endIndex }) =>
         kind === 'stream' && definition.maxLength === 0 && endIndex >= MAX_BUFFER_LENGTH,
     );
+  }
+
+  /** Whether a change of any control would recompute its results from the start of the run. */
+  get canRecompute(): boolean {
+    return findStepsToRecompute(this.steps.timedSteps, this.staticBuffers) !== null;
   }
 
   /** `batch.times` are run times. Nothing is analysed until `analyze` or `analyzeSlice`. */
@@ -154,6 +162,18 @@ export class Engine implements RunData {
     });
   }
 
+  /** Takes over all values of a run of the same experiment. No samples may be appended after it. */
+  copyRun(source: RunData): void {
+    this.copyStaticValues(source);
+    for (const buffer of this.timedBuffers) {
+      copyTimedBuffer(getBuffer(source, buffer.definition.id), buffer);
+    }
+    this.steps.timedSteps.forEach((step) => step.suspend());
+    this.copiedStatistics = source.inputStatistics;
+    this.pauseTimes = [...source.pauseTimes];
+    this.endSegment(source.durationSeconds);
+  }
+
   /** Empties all streams and arrays. Parameters and tables stay. */
   clear(): void {
     this.writers.forEach((writer) => writer.reset());
@@ -161,6 +181,7 @@ export class Engine implements RunData {
     this.durationSeconds = 0;
     this.clockSeconds = -Infinity;
     this.pauseTimes = [];
+    this.copiedStatistics = null;
   }
 
   private getLastPauseTime(): number {
@@ -206,6 +227,6 @@ export class Engine implements RunData {
     applyChange();
     this.steps.staticSteps.forEach((compute) => compute());
     const changed = this.staticBuffers.filter(({ version }, i) => version !== versions[i]);
-    findStepsToRecompute(this.steps.timedSteps, changed).forEach((step) => step.reset());
+    findStepsToRecompute(this.steps.timedSteps, changed)?.forEach((step) => step.reset());
   }
 }

@@ -47,6 +47,12 @@ export class TimedStep {
     this.segmentIndex = 0;
   }
 
+  /** Keeps the outputs as they are, and processes nothing until the next `reset`. */
+  suspend(): void {
+    this.reader = undefined;
+    this.processor = { process() {} };
+  }
+
   getRequiredIndex(buffer: TimedBuffer): number {
     return this.reader?.getRequiredIndex(buffer) ?? Infinity;
   }

@@ -3,13 +3,13 @@ import type { TimedStep } from './TimedStep';
 
 /**
  * Returns the steps to run again from the first sample after `changedBuffers` changed: their
- * readers, everything downstream, and the writers of operands that have dropped values. Returns no
- * step if an input has dropped samples that they need; the change then applies from now on.
+ * readers, everything downstream, and the writers of operands that have dropped values. Returns
+ * `null` if an input has dropped samples that they need; the change then applies from now on.
  */
 export function findStepsToRecompute(
   steps: readonly TimedStep[],
   changedBuffers: readonly DataBuffer[],
-): Set<TimedStep> {
+): Set<TimedStep> | null {
   const findReaders = (buffer: DataBuffer): TimedStep[] =>
     steps.filter((step) => step.operands.includes(buffer));
 
@@ -22,7 +22,7 @@ export function findStepsToRecompute(
     for (const operand of step.timedOperands) {
       if (operand.startIndex === 0) continue;
       const writer = steps.find((candidate) => candidate.outputs.includes(operand));
-      if (!writer) return new Set();
+      if (!writer) return null;
       affectedSteps.add(writer);
     }
   }

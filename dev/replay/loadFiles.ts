@@ -1,5 +1,5 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
-import { findFirstAbove } from '@/core/common/binarySearch';
+import { findFirstAbove, findFirstAtOrAbove } from '@/core/common/binarySearch';
 import type { Experiment } from '@/core/experiment/schema';
 import { detectMapping } from '@/core/recordings/detectMapping';
 import { extractSeries } from '@/core/recordings/extractSeries';
@@ -70,8 +70,7 @@ function cropFeeds(feeds: InputFeeds, range: TimeRange, originSeconds: number): 
   const startSeconds = range.startSeconds - offset;
   const cropped: InputFeeds = new Map();
   for (const [inputId, series] of feeds) {
-    const index = findFirstAbove(series.times, startSeconds);
-    const startIndex = series.times[index - 1] === startSeconds ? index - 1 : index;
+    const startIndex = findFirstAtOrAbove(series.times, startSeconds);
     const endIndex = findFirstAbove(series.times, range.endSeconds - offset);
     if (startIndex < endIndex) cropped.set(inputId, sliceSeries(series, startIndex, endIndex));
   }

@@ -9,3 +9,10 @@ export function findFirstAbove(values: ArrayLike<number>, limit: number): number
   }
   return low;
 }
+
+/** Returns the index of the first of the ascending `values` that is >= `limit`, or their count. */
+export function findFirstAtOrAbove(values: ArrayLike<number>, limit: number): number {
+  let index = findFirstAbove(values, limit);
+  while (values[index - 1] === limit) index -= 1;
+  return index;
+}

@@ -1,4 +1,4 @@
-import { findFirstAbove } from '../common/binarySearch';
+import { findFirstAbove, findFirstAtOrAbove } from '../common/binarySearch';
 import type { Range } from '../display/graph/decimateTrace';
 import type { Trace } from '../display/graph/traces';
 import { forEachSlice } from '../fitting/slices';
@@ -26,8 +26,7 @@ export function* selectPoints(trace: Trace, [minX, maxX]: Range): Sliced<Selecte
   const yValues = trace.y.getRange(startIndex, endIndex);
   const xValues = trace.x?.getRange(startIndex, endIndex);
   if (trace.isSorted && xValues) {
-    let start = findFirstAbove(xValues, minX);
-    while (xValues[start - 1] === minX) start -= 1;
+    const start = findFirstAtOrAbove(xValues, minX);
     const end = findFirstAbove(xValues, maxX);
     return { x: xValues.subarray(start, end), y: yValues.subarray(start, end) };
   }

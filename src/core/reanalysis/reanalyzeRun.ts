@@ -1,6 +1,6 @@
 import { isTimedBuffer, type TimedBuffer } from '../buffers/DataBuffer';
 import { getBuffer, type RunData } from '../buffers/RunData';
-import { findFirstAbove } from '../common/binarySearch';
+import { findFirstAbove, findFirstAtOrAbove } from '../common/binarySearch';
 import type { Range } from '../display/graph/decimateTrace';
 import { Engine } from '../engine/Engine';
 import type { SampleBatch } from '../engine/SampleBatch';
@@ -96,8 +96,9 @@ function listRecordedInputs(run: RunData): RecordedInput[] {
 
 /** A sparse input also contributes the sample that was current when the range began. */
 function findStartPosition({ times, isSparse }: RecordedInput, startTime: number): number {
-  const position = findFirstAbove(times, startTime);
-  return position > 0 && (isSparse || times[position - 1] === startTime) ? position - 1 : position;
+  return isSparse
+    ? Math.max(0, findFirstAbove(times, startTime) - 1)
+    : findFirstAtOrAbove(times, startTime);
 }
 
 function readBatch(

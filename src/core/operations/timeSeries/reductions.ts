@@ -1,4 +1,5 @@
 import type { BufferKind } from '../../buffers/DataBuffer';
+import { interpolatePeak } from '../../signal/peaks';
 import type { OperationDescriptor, ParameterDescriptor } from '../types';
 import {
   CountAccumulator,
@@ -87,7 +88,7 @@ function defineExtremum(
   const createAccumulator = (): ExtremumAccumulator => new ExtremumAccumulator(sign);
   function reduceArray(x: Float64Array, y: Float64Array): number[] {
     const [extremum] = reduceAll(createAccumulator(), x, y);
-    return [extremum, interpolatePeakPosition(x, y, y.indexOf(extremum))];
+    return [extremum, interpolatePeakPosition(x, y, y.indexOf(extremum), sign)];
   }
   return {
     id,
@@ -115,9 +116,14 @@ function defineExtremum(
 }
 
 /** Returns the x of the vertex of the parabola through `y[index]` and its two neighbours. */
-function interpolatePeakPosition(x: Float64Array, y: Float64Array, index: number): number {
-  const offset = (y[index - 1] - y[index + 1]) / (2 * (y[index - 1] - 2 * y[index] + y[index + 1]));
+function interpolatePeakPosition(
+  x: Float64Array,
+  y: Float64Array,
+  index: number,
+  sign: number,
+): number {
+  const { offset } = interpolatePeak(sign * y[index - 1], sign * y[index], sign * y[index + 1]);
   const position = x[index] + Math.abs(offset) * (x[index + Math.sign(offset)] - x[index]);
-  // A missing or NaN neighbour leaves no parabola.
+  // A NaN position of the neighbour leaves nothing to interpolate.
   return Number.isFinite(position) ? position : (x[index] ?? NaN);
 }

@@ -124,6 +124,17 @@ it.each(['exponential', 'dampedSine'])('reports that %s does not converge on noi
   expect(statuses).toEqual(Array(20).fill('notConverged'));
 });
 
+it('gives a status instead of throwing for any ten points of noise', () => {
+  const random = new Random(1);
+  const statuses = Array.from({ length: 100 }, () => {
+    const x = Array.from({ length: 10 }, (_, i) => i + random.getUniform(0.1, 0.5));
+    const y = x.map(() => random.getGaussian());
+    return fit('powerLaw', x, y).status;
+  });
+
+  expect(statuses).toContain('notConverged');
+});
+
 it.each([
   ['tooFewPoints', 'parabola', [1, 2], [1, 4]],
   ['tooFewPoints', 'line', [], []],

@@ -29,6 +29,7 @@ export function* fitNonlinear(curve: NonlinearCurve, points: Points): Sliced<Fit
   const startingValues = yield* findStartingValues(curve, subset);
   if (!startingValues) return null;
   const scaledCoefficients = yield* searchMinimum(curve, subset, startingValues);
+  if (!scaledCoefficients) return null;
   let coefficients = scaledCoefficients.map((c, i) => (i < curve.linearCount ? c * scaleY : c));
 
   for (let count = 0; count < MAX_REFINEMENT_COUNT; count++) {
@@ -77,7 +78,12 @@ function* findStartingValues(curve: NonlinearCurve, { x, y }: Subset): Sliced<nu
   return bestCoefficients;
 }
 
-function* searchMinimum(curve: NonlinearCurve, subset: Subset, start: number[]): Sliced<number[]> {
+/** Returns `null` if the search reaches coefficients that the points do not determine. */
+function* searchMinimum(
+  curve: NonlinearCurve,
+  subset: Subset,
+  start: number[],
+): Sliced<number[] | null> {
   const gradient = new Float64Array(start.length);
   const createFunction = (values: number[]) => (x: number) => curve.evaluate(x, values, gradient);
   const jacobianFunction = (values: number[]) => (x: number) => {
@@ -89,17 +95,22 @@ function* searchMinimum(curve: NonlinearCurve, subset: Subset, start: number[]):
   let sumOfSquares = Infinity;
   let damping = INITIAL_DAMPING;
   for (let count = 0; count < MAX_SEARCH_SLICE_COUNT && damping <= MAX_DAMPING; count++) {
-    // The library also takes uphill steps, but returns the best coefficients that it has visited.
-    const { parameterValues, parameterError } = levenbergMarquardt(subset, createFunction, {
-      initialValues: coefficients,
-      jacobianFunction,
-      damping,
-      maxIterations: ITERATIONS_PER_SLICE,
-      errorTolerance: 0,
-    });
-    if (!(parameterError < sumOfSquares * (1 - 1e-6))) damping *= 1e3;
-    coefficients = parameterValues;
-    sumOfSquares = parameterError;
+    try {
+      // The library also takes uphill steps, but returns the best coefficients that it has visited.
+      const { parameterValues, parameterError } = levenbergMarquardt(subset, createFunction, {
+        initialValues: coefficients,
+        jacobianFunction,
+        damping,
+        maxIterations: ITERATIONS_PER_SLICE,
+        errorTolerance: 0,
+      });
+      if (!(parameterError < sumOfSquares * (1 - 1e-6))) damping *= 1e3;
+      coefficients = parameterValues;
+      sumOfSquares = parameterError;
+    } catch (error) {
+      if (error instanceof Error && error.message.includes('singular')) return null;
+      throw error;
+    }
     yield;
   }
   return coefficients;

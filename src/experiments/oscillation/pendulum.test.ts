@@ -157,3 +157,18 @@ it('keeps the uncertainty of L and the size of the phone when the trials line up
   const expected = GRAVITY * Math.hypot(slopeErrorFromLength, 0.15 ** 2 / (12 * 0.7 ** 2));
   expect(run.getLastValue('fittedGravityUncertainty')).toBeCloseTo(expected, 3);
 });
+
+it.each([2, 3])('fits no g to %d points that were kept from one swing', async (pointCount) => {
+  const run = await recordSwing({}, 8);
+  await run.session.play();
+  await run.clock.advance(8);
+  for (let index = 0; index < pointCount; index++) {
+    // The decaying amplitude shortens T a little, so the lengths decrease for a positive slope.
+    run.session.setParameter('lengthMeters', 0.8 - 0.1 * index);
+    run.session.setParameter('amplitudeCorrection', 0);
+    await run.clock.advance(3);
+    run.session.pressButton(['trialLengthMeters']);
+  }
+
+  expect(run.getLastValue('fittedGravity')).toBeNaN();
+});

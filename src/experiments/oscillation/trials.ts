@@ -6,6 +6,10 @@ import {
   type StepSource,
 } from '../defineExperiment';
 
+/** Points that were kept without measuring again lie on an almost level line. */
+const IS_SLOPE_SIGNIFICANT =
+  'slope * trialMean > 0.05 * abs(intercept) && !(slope < 3 * slopeError)';
+
 interface TrialsOptions {
   /** The parameter that changes between trials. */
   variable: Required<Pick<BufferSource, 'id' | 'name' | 'unit'>>;
@@ -56,7 +60,7 @@ export function defineTrials(options: TrialsOptions): Trials {
       { op: 'append', inputs: [variable.id, 'periodSquared'], outputs: columnIds },
       { op: 'fit', inputs: columnIds, outputs: ['slope', 'slopeError', 'intercept'] },
       { op: 'average', inputs: [columnId], outputs: ['trialMean', 'trialSpread'] },
-      defineFormula(constant.id, 'slope > 0 ? 4 * pi^2 / slope : none'),
+      defineFormula(constant.id, `${IS_SLOPE_SIGNIFICANT} ? 4 * pi^2 / slope : none`),
       // A few points can line up by chance, so the error is at least what the variable's
       // uncertainty causes in three trials. Two points have no scatter: `slopeError` is NaN.
       defineFormula(

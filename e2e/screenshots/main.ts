@@ -1,6 +1,7 @@
-import { chromium } from '@playwright/test';
+import { type Browser, chromium } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { findChromium } from '../support/findChromium';
@@ -29,6 +30,7 @@ const VARIANTS = [
     isForMainScreens: true,
   },
 ] as const;
+type Variant = (typeof VARIANTS)[number];
 const SETTLE_MILLISECONDS = 400;
 
 const { values: options, positionals } = parseArgs({
@@ -37,6 +39,7 @@ const { values: options, positionals } = parseArgs({
     only: { type: 'string', default: '' },
     variant: { type: 'string', default: '' },
     port: { type: 'string', default: '8182' },
+    workers: { type: 'string', default: String(Math.ceil(availableParallelism() / 2)) },
   },
 });
 const baseURL = `http://localhost:${options.port}`;
@@ -75,9 +78,8 @@ async function captureAll(outputDirectory: string) {
   const shots = (await loadShots()).filter((shot) => new RegExp(options.only).test(shot.name));
   const variants = VARIANTS.filter((variant) => new RegExp(options.variant).test(variant.name));
   const stopPreview = await startPreview();
-  const browser = await chromium.launch({ executablePath: findChromium() });
 
-  async function runShot(shot: Shot, { name, colorScheme, viewport }: (typeof VARIANTS)[number]) {
+  async function runShot(browser: Browser, shot: Shot, { name, colorScheme, viewport }: Variant) {
     const settings = { baseURL, colorScheme, viewport, deviceScaleFactor: 2 };
     const context = await browser.newContext({ ...settings, reducedMotion: 'reduce' });
     const page = await context.newPage();
@@ -95,13 +97,22 @@ async function captureAll(outputDirectory: string) {
     await context.close();
   }
 
-  for (const shot of shots) {
-    console.log(shot.name);
-    for (const variant of variants) {
-      if (shot.isMainScreen || !variant.isForMainScreens) await runShot(shot, variant);
+  const queue = shots.flatMap((shot) =>
+    variants
+      .filter((variant) => shot.isMainScreen || !variant.isForMainScreens)
+      .map((variant) => ({ shot, variant })),
+  );
+  async function drainQueue() {
+    // A browser of its own gives each worker its own GPU process, which draws the graphs.
+    const browser = await chromium.launch({ executablePath: findChromium() });
+    for (let job = queue.shift(); job; job = queue.shift()) {
+      console.log(`${job.shot.name}.${job.variant.name}`);
+      await runShot(browser, job.shot, job.variant);
     }
+    await browser.close();
   }
-  await browser.close();
+
+  await Promise.all(Array.from({ length: Number(options.workers) }, drainQueue));
   stopPreview();
 }
 

@@ -21,6 +21,14 @@ export async function openApp(page: Page, path = '/') {
   await page.locator('#root button').first().waitFor({ timeout: FIRST_LOAD_TIMEOUT_MS });
 }
 
+/** Selects the scene of the next Play in the simulator panel. */
+export async function chooseScene(page: Page, title: string) {
+  const panel = page.getByText('Simulated sensors');
+  await panel.click();
+  await page.getByLabel('Scene, from the next Play').selectOption({ label: title });
+  await panel.click();
+}
+
 export async function press(page: Page, name: string | RegExp, role: any = 'button') {
   await page.getByRole(role, { name, exact: true }).last().click();
 }

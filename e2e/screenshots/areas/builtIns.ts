@@ -3,9 +3,9 @@ import { openApp, press } from '../../support/app';
 import type { Shot } from '../Shot';
 
 const MEASUREMENT_MILLISECONDS = 12_000;
-const MAIN_EXPERIMENT_IDS = ['pendulum', 'audio-spectrum'];
+const MAIN_EXPERIMENT_IDS = ['pendulum', 'audio-spectrum', 'acceleration', 'location', 'color'];
 
-export const SHOTS: Shot[] = BUILT_IN_EXPERIMENTS.map(({ id, views, guide }) => ({
+export const SHOTS: Shot[] = BUILT_IN_EXPERIMENTS.map(({ id, views }) => ({
   name: `experiment-${id}`,
   isMainScreen: MAIN_EXPERIMENT_IDS.includes(id),
   async run({ page, capture }) {
@@ -16,7 +16,6 @@ export const SHOTS: Shot[] = BUILT_IN_EXPERIMENTS.map(({ id, views, guide }) => 
       if (index > 0) await press(page, title, 'tab');
       await capture(`experiment-${id}-${index + 1}`);
     }
-    if (!guide?.drawing) return;
     await press(page, 'About this experiment');
     await capture(`experiment-${id}-info`);
   },

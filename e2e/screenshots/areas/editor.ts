@@ -42,6 +42,9 @@ export const SHOTS: Shot[] = [
       await capture('editor-meta');
       await press(page, 'Cancel');
       await capture('editor-unsaved');
+      page.on('dialog', (dialog) => void dialog.accept());
+      await openApp(page);
+      await capture('recovered-draft');
     },
   },
   {

@@ -1,13 +1,5 @@
-import type { Page } from '@playwright/test';
-import { openApp, press } from '../../support/app';
+import { chooseScene, openApp, press } from '../../support/app';
 import type { Shot } from '../Shot';
-
-async function chooseScene(page: Page, title: string): Promise<void> {
-  const panel = page.getByText('Simulated sensors');
-  await panel.click();
-  await page.getByLabel('Scene, from the next Play').selectOption({ label: title });
-  await panel.click();
-}
 
 export const SHOTS: Shot[] = [
   {

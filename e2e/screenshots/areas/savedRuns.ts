@@ -22,10 +22,18 @@ export const SHOTS: Shot[] = [
       await capture('saved-runs');
       await press(page, /^Pendulum 1,/);
       await capture('saved-run');
+      await press(page, 'Rename');
+      await capture('saved-run-rename');
+      await press(page, 'Close');
       await press(page, /^(Table|All values)$/, 'tab');
       await capture('saved-run-table');
       await press(page, 'Delete');
       await capture('saved-run-delete');
+      await press(page, 'Cancel');
+      await press(page, 'Result', 'tab');
+      await press(page, 'Analyse');
+      await page.waitForTimeout(2000);
+      await capture('saved-run-reanalysis');
     },
   },
   {
@@ -71,8 +79,13 @@ export const SHOTS: Shot[] = [
     async run({ page, capture }) {
       await openApp(page, '/settings');
       await capture('settings');
+      await press(page, /^Remote port/);
+      await capture('settings-port');
+      await press(page, 'Close');
       await press(page, 'Open-source licences');
       await capture('licenses');
+      await press(page, /^@babel\/runtime/);
+      await capture('license');
     },
   },
 ];

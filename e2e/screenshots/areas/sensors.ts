@@ -33,6 +33,15 @@ export const SHOTS: Shot[] = [
     },
   },
   {
+    name: 'sensor-not-available',
+    async run({ page, capture }) {
+      await openApp(page, '/experiment/pressure');
+      await page.evaluate(() => void simulator.missingKinds.add('pressure'));
+      await press(page, 'Play');
+      await capture('sensor-not-available');
+    },
+  },
+  {
     name: 'compass',
     async run({ page, capture }) {
       await openApp(page, '/experiment/magnetometer');

@@ -1,5 +1,15 @@
 import { openApp, press } from '../../support/app';
+import { importFile } from '../../support/editor';
 import type { Shot } from '../Shot';
+
+/** Keeps every microphone sample, so that its buffer is full after about 21 s. */
+const RECORDER = {
+  title: 'Sound recorder',
+  inputs: [{ id: 'input1', kind: 'microphone', outputs: { value: 'sound' } }],
+  buffers: [{ id: 'sound', name: 'Sound' }],
+  steps: [],
+  views: [{ id: 'v', title: 'Graph', elements: [{ id: 'e', type: 'graph', bindings: ['sound'] }] }],
+};
 
 export const SHOTS: Shot[] = [
   {
@@ -12,6 +22,17 @@ export const SHOTS: Shot[] = [
         simulator.appState.setInBackground(false);
       });
       await capture('home');
+      const link = page.getByRole('button', { name: 'Go to My experiments' });
+      // A wide screen shows the personal sections beside the built-ins, and has no links.
+      if (await link.isVisible()) {
+        await link.click();
+        await capture('home-empty-library');
+      }
+      await press(page, 'Add');
+      await capture('home-add');
+      await press(page, 'Close');
+      await page.getByLabel('Search experiments and runs').fill('stopwatch');
+      await capture('home-search');
       await page.getByLabel('Search experiments and runs').fill('dinosaur');
       await capture('home-no-result');
     },
@@ -34,6 +55,38 @@ export const SHOTS: Shot[] = [
       await press(page, 'Play');
       await page.evaluate(() => simulator.appState.setInBackground(true));
       await capture('run-paused-by-system');
+    },
+  },
+  {
+    name: 'buffer-full',
+    async run({ page, capture }) {
+      await openApp(page);
+      await importFile(page, { name: 'a.json', buffer: Buffer.from(JSON.stringify(RECORDER)) });
+      await press(page, 'Import');
+      await press(page, 'Open experiment');
+      await press(page, 'Timer');
+      await page.getByLabel('Duration (s)', { exact: true }).fill('60');
+      await page.getByText('The run will stop early').waitFor();
+      await capture('timed-run-stops-early');
+      await press(page, 'Start timed run');
+      await page.getByText('This run is full').waitFor({ timeout: 60_000 });
+      await capture('buffer-full');
+    },
+  },
+  {
+    name: 'unexpected-error',
+    async run({ page, capture }) {
+      await openApp(page, '/experiment/acceleration');
+      // The development build covers the screen with its own report of the error.
+      await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none; }' });
+      await page.evaluate(() => {
+        Math.log10 = () => {
+          throw new Error('injected rendering fault');
+        };
+      });
+      await press(page, 'Separate', 'tab');
+      await page.getByText('Something went wrong').waitFor();
+      await capture('unexpected-error');
     },
   },
   {

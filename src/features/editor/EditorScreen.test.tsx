@@ -47,7 +47,7 @@ it('acceptance check 5, custom FFT: is listed after 12 taps or fewer and peaks a
   await screen.findByRole('button', { name: 'Play' });
   await press('Back');
   await searchHome('fork');
-  expect(await screen.findByText('My experiments')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'My experiments' })).toBeOnTheScreen();
 
   await press('Tuning fork, Microphone');
   await press('Play');

@@ -1,90 +1,51 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { InputKind } from '@/core/experiment/inputKinds';
 import { BUILT_IN_EXPERIMENTS } from '@/experiments';
 import { CATEGORIES } from '@/experiments/defineExperiment';
-import { EmptyState } from '@/ui/EmptyState';
-import { IconButton } from '@/ui/IconButton';
-import { Screen, useBottomPadding } from '@/ui/Screen';
-import { SearchField } from '@/ui/SearchField';
-import { Text } from '@/ui/Text';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
-import { AddButton } from '../myExperiments/AddButton';
+import { Screen } from '@/ui/Screen';
+import { WIDE_LAYOUT_WIDTH } from '@/ui/theme';
 import { useMyExperimentItems } from '../myExperiments/useMyExperimentItems';
 import { useRecoveredRunItems, useSavedRunItems } from '../savedRuns/useSavedRunItems';
 import { ExperimentRow, isExperimentMatch } from './ExperimentRow';
+import { HomeHeader } from './HomeHeader';
 import { createHeadingItem, createRowItems, type HomeItem } from './homeItems';
+import { HomeList } from './HomeList';
 import { useMissingInputKinds } from './useMissingInputKinds';
 
+const MAX_WIDTH = 1100;
+
+/** One list, or on a wide screen the built-ins beside the user's own experiments and runs. */
 export function HomeScreen(): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
-  const listRef = useRef<FlashListRef<HomeItem>>(null);
   const query = searchText.trim();
   const missingKinds = useMissingInputKinds();
-  const items = [
-    ...useRecoveredRunItems(query),
-    ...createBuiltInItems(query, missingKinds),
-    ...useMyExperimentItems(query, missingKinds),
-    ...useSavedRunItems(query),
-  ];
-
-  function changeSearchText(text: string): void {
-    setSearchText(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  const recoveredItems = useRecoveredRunItems(query);
+  const builtInItems = createBuiltInItems(query, missingKinds);
+  const personalItems = [...useMyExperimentItems(query, missingKinds), ...useSavedRunItems(query)];
+  const isWide = width / fontScale >= WIDE_LAYOUT_WIDTH;
+  // The personal sections are last in the list, so their links come first.
+  const sectionTitles = [...personalItems, ...builtInItems].flatMap(
+    (item) => item.sectionTitle ?? [],
+  );
 
   return (
     <Screen>
-      <View style={styles.column}>
-        <View style={styles.header}>
-          <View style={styles.titleRow}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.title}
-            >
-              Experiments
-            </Text>
-            <IconButton
-              label="Settings"
-              icon={Settings}
-              variant="secondary"
-              onPress={() => router.navigate('/settings')}
-            />
-            <AddButton />
+      <View style={styles.content}>
+        <HomeHeader searchText={searchText} onChangeSearchText={setSearchText} isWide={isWide} />
+        {isWide && query === '' ? (
+          <View style={styles.columns}>
+            <HomeList items={builtInItems} query={query} />
+            <HomeList items={[...recoveredItems, ...personalItems]} query={query} />
           </View>
-          <SearchField
-            label="Search experiments and runs"
-            value={searchText}
-            onChange={changeSearchText}
+        ) : (
+          <HomeList
+            items={[...recoveredItems, ...builtInItems, ...personalItems]}
+            query={query}
+            linkedTitles={query === '' ? sectionTitles : []}
           />
-        </View>
-        <FlashList
-          ref={listRef}
-          data={items}
-          keyExtractor={(item) => item.key}
-          getItemType={(item) => item.type}
-          renderItem={({ item }) => item.render()}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{ ...styles.list, paddingBottom: useBottomPadding() }}
-          ListEmptyComponent={
-            <View style={styles.noResults}>
-              <EmptyState
-                icon={SearchX}
-                title={`Nothing matches “${query}”`}
-                message="Try a sensor or a topic, such as gyroscope or sound."
-              />
-            </View>
-          }
-        />
+        )}
       </View>
     </Screen>
   );
@@ -106,15 +67,6 @@ function createBuiltInItems(query: string, missingKinds: readonly InputKind[]): 
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: {
-    gap: SPACING.md,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-  },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-  list: { paddingHorizontal: SPACING.lg },
-  noResults: { paddingTop: 64 },
+  content: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
+  columns: { flex: 1, flexDirection: 'row' },
 });

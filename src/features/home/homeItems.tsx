@@ -8,6 +8,8 @@ import { SPACING } from '@/ui/theme';
 export interface HomeItem {
   key: string;
   type: string;
+  /** Set on the heading that starts a section. */
+  sectionTitle?: string;
   render(): ReactElement;
 }
 
@@ -15,6 +17,7 @@ export function createHeadingItem(title: string): HomeItem {
   return {
     key: `heading:${title}`,
     type: 'heading',
+    sectionTitle: title,
     render: () => (
       <Text role="heading" variant="row" style={styles.heading}>
         {title}
@@ -46,5 +49,5 @@ export function matchesQuery(query: string, texts: readonly string[]): boolean {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: 20, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
+  heading: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

@@ -53,7 +53,7 @@ it('acceptance check 7, valid import: previews title and sensors, and adds it to
   await press('Done');
 
   await searchHome('fork');
-  expect(await screen.findByText('My experiments')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'My experiments' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Tuning fork/ })).toBeEnabled();
 });
 

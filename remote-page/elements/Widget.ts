@@ -1,3 +1,4 @@
+import { type DataOrigin, getEmptyHint } from '@/core/display/getEmptyHint';
 import type { Range } from '@/core/display/graph/decimateTrace';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import type { ElementData, RemoteStatus } from '@/core/remote/protocol';
@@ -28,7 +29,8 @@ export function getValues(data: ElementData): number[] {
   return data.type === 'values' ? data.values.map((value) => value ?? NaN) : [];
 }
 
-export function getEmptyHint(status: RemoteStatus, canControl: boolean): string {
-  if (status.durationSeconds > 0) return 'No values yet';
-  return canControl ? 'Press Play to measure' : 'Waiting for the measurement to start';
+export function getPlotHint(origin: DataOrigin, status: RemoteStatus, canControl: boolean): string {
+  const hasStarted = status.durationSeconds > 0;
+  if (canControl) return getEmptyHint(origin, hasStarted);
+  return hasStarted ? 'No values yet' : 'Waiting for the measurement to start';
 }

@@ -1,6 +1,7 @@
 import { getOptionValues } from '@/core/display/readouts';
 import { createButton, createElement } from '../dom';
 import { createCaption } from './card';
+import { createStatus } from './readouts';
 import { RemoteParameter } from './RemoteParameter';
 import { getValues, type Widget, type WidgetContext } from './Widget';
 
@@ -43,7 +44,13 @@ export function createButtonWidget({ element, canControl, sendCommand }: WidgetC
     element.label || 'Button',
   );
   button.disabled = !canControl;
-  return { node: createElement('div', { class: 'button-block' }, button, createCaption(element)) };
+  const confirmation = createStatus();
+  confirmation.node.setAttribute('aria-live', 'polite');
+  const parts = [button, confirmation.node, createCaption(element)];
+  return {
+    node: createElement('div', { class: 'button-block' }, ...parts),
+    update: confirmation.update,
+  };
 }
 
 function createControlCard(

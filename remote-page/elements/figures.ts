@@ -4,7 +4,7 @@ import type { TableRows } from '@/core/remote/protocol';
 import { createElement, createSvgElement, setText } from '../dom';
 import { createIcon } from '../icons';
 import { createExpandableCard } from './card';
-import { getEmptyHint, type Widget, type WidgetContext } from './Widget';
+import { getPlotHint, type Widget, type WidgetContext } from './Widget';
 
 /** A `vector` or a `dial`, which the phone has drawn as shapes. */
 export function createDrawing({ element }: WidgetContext): Widget {
@@ -34,7 +34,7 @@ export function createTable({ element, canControl }: WidgetContext): Widget {
       const { rows, endIndex } = data.table;
       table.replaceChildren(...createTableSections(data.table));
       const truncationNote = `The latest ${rows.length} of ${formatCount(endIndex)} rows. Export to get more.`;
-      if (rows.length === 0) setText(note, getEmptyHint(status, canControl));
+      if (rows.length === 0) setText(note, getPlotHint('sensor', status, canControl));
       else setText(note, rows.length < endIndex ? truncationNote : '');
     },
   };

@@ -59,7 +59,7 @@ export function createValue({ element }: WidgetContext): Widget {
 
 /** The badge and sentence of a bound `info` element. */
 export function createStatus(): Widget {
-  const badge = createElement('span', { class: 'badge' });
+  const badge = createElement('span', { class: 'badge', hidden: '' });
   const detail = createElement('p', { class: 'caption' });
   return {
     node: createElement('div', { class: 'status' }, badge, detail),

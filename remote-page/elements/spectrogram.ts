@@ -6,7 +6,7 @@ import { unpackSpectrogram } from '@/core/remote/packFigures';
 import { createElement, setText } from '../dom';
 import { Plot } from '../graph/Plot';
 import { createExpandableCard } from './card';
-import { getEmptyHint, type Widget, type WidgetContext } from './Widget';
+import { getPlotHint, type Widget, type WidgetContext } from './Widget';
 
 export function createSpectrogram({ element, canControl }: WidgetContext): Widget {
   const plot = new Plot();
@@ -29,7 +29,7 @@ export function createSpectrogram({ element, canControl }: WidgetContext): Widge
       const [min, max] = data.valueRange.map((value) => formatSignificant(value, 2));
       setText(minText, min);
       setText(maxText, `${max} ${data.valueUnit}`);
-      setText(hint, data.columns.length > 0 ? '' : getEmptyHint(status, canControl));
+      setText(hint, data.columns.length > 0 ? '' : getPlotHint('sensor', status, canControl));
       paintColumns(canvas, data);
       plot.show({
         ...data,

@@ -1,12 +1,12 @@
 import { createScale } from '@/core/display/graph/axis';
 import type { GraphData, GraphSeries } from '@/core/display/graph/GraphModel';
-import { shortenSeriesName } from '@/core/display/readouts';
+import { formatTitleUnit, shortenSeriesName } from '@/core/display/readouts';
 import { unpackGraph } from '@/core/remote/packFigures';
 import type { ElementData, RemoteStatus } from '@/core/remote/protocol';
 import { createMarkerPath } from '@/features/graph/seriesMarkers';
 import { createElement, createSvgElement, setText } from '../dom';
 import { createExpandableCard } from '../elements/card';
-import { getEmptyHint, type Widget, type WidgetContext } from '../elements/Widget';
+import { getPlotHint, type Widget, type WidgetContext } from '../elements/Widget';
 import { createIconButton } from '../icons';
 import { describeCursor } from './describeCursor';
 import { paintGraph } from './paintGraph';
@@ -57,7 +57,7 @@ export class GraphWidget implements Widget {
       element,
       {
         className: 'figure',
-        unit: element.unit,
+        unit: formatTitleUnit(element.unit),
         tools: [this.legend, this.resetButton, this.zoomInButton],
       },
       stage,
@@ -75,7 +75,7 @@ export class GraphWidget implements Widget {
     this.data = data;
     this.resetButton.hidden = getZoom(index) === null;
     this.zoomInButton.disabled = data.yExtent === null;
-    setText(this.hint, data.yExtent ? '' : getEmptyHint(status, canControl));
+    setText(this.hint, data.yExtent ? '' : getPlotHint(data.origin, status, canControl));
     setText(this.xName, data.xName);
     this.plot.show({
       ...data,

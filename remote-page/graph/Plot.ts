@@ -1,7 +1,7 @@
 import UPlot from 'uplot';
 import { type Axis, createScale, type Tick } from '@/core/display/graph/axis';
 import type { Range } from '@/core/display/graph/decimateTrace';
-import { layoutPlot, type PlotLayout } from '@/features/graph/plotLayout';
+import { getXTicksWithUnit, layoutPlot, type PlotLayout } from '@/features/graph/plotLayout';
 import { createElement } from '../dom';
 import { getPalette, subscribeToTheme } from '../theme';
 
@@ -93,7 +93,7 @@ export class Plot {
       range: () => getLayout()[name].domain,
     });
     const { left, top } = initialLayout;
-    const xAxis = this.createAxis(() => addUnit(getLayout().xTicks, this.content?.xUnit));
+    const xAxis = this.createAxis(() => getXTicksWithUnit(getLayout()));
     const yAxis = this.createAxis(() => getLayout().yTicks);
     return {
       width,
@@ -158,10 +158,4 @@ export class Plot {
     const { invert } = createScale(layout.xAxis, [0, layout.width * this.pixelsPerPoint]);
     this.events?.onSelect([invert(left), invert(left + width)]);
   }
-}
-
-function addUnit(ticks: Tick[], unit = ''): Tick[] {
-  return ticks.map((tick, index) =>
-    index === ticks.length - 1 ? { ...tick, label: `${tick.label} ${unit}`.trim() } : tick,
-  );
 }

@@ -14,6 +14,7 @@ const LINE_WIDTH = 1.7;
 const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const MAX_LARGE_DOT_COUNT = 60;
+const FADED_DOT_OPACITY = 0.4;
 const GUIDE_DASH_PATTERN = [5, 4];
 
 export function paintGraph(
@@ -30,7 +31,9 @@ export function paintGraph(
     const isSparse = series.x.length <= MAX_LARGE_DOT_COUNT;
     context.strokeStyle = context.fillStyle = getSeriesColor(getPalette(), series.colorIndex);
     strokeTracePath(context, line, LINE_WIDTH);
+    context.globalAlpha = data.line && !isSparse ? FADED_DOT_OPACITY : 1;
     strokeTracePath(context, dots, isSparse ? LARGE_DOT_DIAMETER : SMALL_DOT_DIAMETER);
+    context.globalAlpha = 1;
     for (const [x, y] of markers) context.fill(new Path2D(createMarkerPath(index, x, y)));
   });
   if (data.line && !frame.xAxis.isLog && !frame.yAxis.isLog) {

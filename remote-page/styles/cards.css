@@ -42,6 +42,10 @@
   display: grid;
   gap: 0.5rem;
 }
+.button-block .status {
+  justify-items: center;
+  margin-top: 0;
+}
 .card.camera-note {
   flex-direction: row;
   align-items: center;

@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { IconButton } from './IconButton';
 import { getTint } from './palette';
 import { Text } from './Text';
-import { SPACING, usePalette } from './theme';
+import { RADIUS, SPACING, usePalette } from './theme';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -28,7 +28,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const color = usePalette()[tone];
   return (
-    <Card role="alert" style={{ backgroundColor: getTint(color) }}>
+    <Card role="alert">
+      <View style={[styles.tint, { backgroundColor: getTint(color) }]} />
       <View style={styles.header}>
         <Icon size={20} color={color} />
         <Text variant="row" style={styles.title}>
@@ -51,6 +52,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
+  tint: { position: 'absolute', inset: 0, borderRadius: RADIUS.lg, pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   dismissButton: { margin: -SPACING.md },

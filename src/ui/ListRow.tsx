@@ -52,7 +52,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       >
         <IconTile icon={icon} color={disabled ? palette.secondaryText : color} />
         <View style={styles.texts}>
-          <Text variant="row" numberOfLines={2}>
+          <Text variant="row" tone={disabled ? 'secondaryText' : 'text'} numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     paddingVertical: 11,
+    // A disabled row is greyed by its colors, so that the reason stays readable.
+    opacity: 1,
   },
   texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
   divider: {

@@ -10,6 +10,8 @@ interface SwitchRowProps {
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
+  /** `label` matches the sliders and dropdowns of a view. */
+  labelVariant?: 'row' | 'label';
 }
 
 export function SwitchRow({
@@ -18,6 +20,7 @@ export function SwitchRow({
   value,
   onChange,
   disabled,
+  labelVariant = 'row',
 }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   const offColor = `${palette.secondaryText}66`;
@@ -31,7 +34,7 @@ export function SwitchRow({
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Text variant="row">{label}</Text>
+        <Text variant={labelVariant}>{label}</Text>
         {caption ? (
           <Text variant="caption" tone="secondaryText">
             {caption}

@@ -79,3 +79,7 @@ it('puts the geometric mean in the middle of a logarithmic slider', () => {
 
   expect(createSliderScale(element).toValue(0.5)).toBe(100);
 });
+
+it('names the hemispheres of decimal coordinates', () => {
+  expect(formatCoordinates(-50.3, 6.0785, 'decimal')).toBe('50.300000°S 6.078500°E');
+});

@@ -10,12 +10,13 @@ export function formatCoordinates(
   format: CoordinateFormat,
 ): string {
   if (!Number.isFinite(latitude) || !Number.isFinite(longitude)) return NO_VALUE;
-  if (format === 'dms') {
-    return `${formatDms(latitude, 'N', 'S')} ${formatDms(longitude, 'E', 'W')}`;
-  }
-  return [latitude, longitude]
-    .map((degrees) => `${formatNumber(degrees, DECIMAL_DEGREE_DIGITS)}°`)
-    .join(' ');
+  const formatAngle = format === 'dms' ? formatDms : formatDecimal;
+  return `${formatAngle(latitude, 'N', 'S')} ${formatAngle(longitude, 'E', 'W')}`;
+}
+
+function formatDecimal(degrees: number, positiveSuffix: string, negativeSuffix: string): string {
+  const digits = formatNumber(Math.abs(degrees), DECIMAL_DEGREE_DIGITS);
+  return `${digits}°${degrees < 0 && Number(digits) > 0 ? negativeSuffix : positiveSuffix}`;
 }
 
 function formatDms(degrees: number, positiveSuffix: string, negativeSuffix: string): string {

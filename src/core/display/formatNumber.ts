@@ -49,6 +49,11 @@ export function formatMeasurement(value: number, uncertainty: number): Measureme
   };
 }
 
+/** Joins a number and its unit. Only the degree sign follows without a space. */
+export function appendUnit(text: string, unit: string): string {
+  return unit === '' || unit === '°' ? text + unit : `${text} ${unit}`;
+}
+
 /** Formats an integer with thin spaces between thousands, which no locale reads as a decimal. */
 export function formatCount(count: number): string {
   const digits = String(count);

@@ -2,7 +2,7 @@ import { getBufferName } from '../buffers/DataBuffer';
 import { getBuffer, type RunData } from '../buffers/RunData';
 import type { ViewElement } from '../experiment/elementSchema';
 import { type CoordinateFormat, formatCoordinates } from './formatCoordinates';
-import { formatMeasurement, formatNumber, NO_VALUE } from './formatNumber';
+import { appendUnit, formatMeasurement, formatNumber, NO_VALUE } from './formatNumber';
 
 type Buffers = Pick<RunData, 'buffers'>;
 
@@ -53,9 +53,12 @@ export function getReadout(
   if (element.options.length > 0) return { value: element.options[value] ?? NO_VALUE, suffix: '' };
   if (Number.isFinite(value) && secondValue > 0) {
     const text = formatMeasurement(value, secondValue);
-    return { value: text.value, suffix: `± ${text.uncertainty} ${unit}`.trim() };
+    return { value: text.value, suffix: appendUnit(`± ${text.uncertainty}`, unit) };
   }
-  return { value: formatNumber(value, element.decimals), suffix: unit };
+  const text = formatNumber(value, element.decimals);
+  if (unit !== '°') return { value: text, suffix: unit };
+  // A small degree sign on the baseline reads as a stray dot.
+  return { value: text === NO_VALUE ? text : appendUnit(text, unit), suffix: '' };
 }
 
 export function isCoordinateElement({ coordFormat, bindings }: ViewElement): boolean {
@@ -74,6 +77,18 @@ export function getStatus(element: ViewElement, run: Buffers): Status {
     formatNumber(values[Number(digit)], element.decimals),
   );
   return { text: element.options[index], detail, tone: element.optionTones[index] ?? 'neutral' };
+}
+
+/** Returns the confirmation below a button that adds table rows; empty while there is no row. */
+export function describeKeptPoints({ bindings }: ViewElement, run: Buffers): string {
+  const column = bindings.map((id) => getBuffer(run, id)).find(({ kind }) => kind === 'table');
+  if (!column?.length) return '';
+  return column.length === 1 ? '1 point kept' : `${column.length} points kept`;
+}
+
+/** Returns the unit as it follows a figure's title, where a lone degree sign is hard to see. */
+export function formatTitleUnit(unit: string): string {
+  return unit === '°' ? 'degrees' : unit;
 }
 
 /** Returns the parameter value of each option of a dropdown. */

@@ -1,14 +1,19 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type DataOrigin, getEmptyHint } from '@/core/display/getEmptyHint';
 import type { RunSource } from '@/core/session/RunSource';
 import { Text } from '@/ui/Text';
 import { SPACING, usePalette } from '@/ui/theme';
 
+interface EmptyPlotHintProps {
+  source: RunSource;
+  origin: DataOrigin;
+}
+
 /** One line of guidance, centered over a figure that has nothing to draw. */
-export function EmptyPlotHint({ source }: { source: RunSource }): ReactElement {
+export function EmptyPlotHint({ source, origin }: EmptyPlotHintProps): ReactElement {
   const palette = usePalette();
   const hasStarted = useSyncExternalStore(source.subscribe, () => source.run.durationSeconds > 0);
-  const liveHint = hasStarted ? 'No values yet' : 'Press Play to measure';
   return (
     <View style={styles.container}>
       <Text
@@ -16,7 +21,7 @@ export function EmptyPlotHint({ source }: { source: RunSource }): ReactElement {
         tone="secondaryText"
         style={[styles.hint, { backgroundColor: palette.card }]}
       >
-        {source.controls ? liveHint : 'No values'}
+        {source.controls ? getEmptyHint(origin, hasStarted) : 'No values'}
       </Text>
     </View>
   );
@@ -26,10 +31,11 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     inset: 0,
-    bottom: SPACING.lg,
+    left: SPACING.xxl,
+    bottom: 14,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  hint: { paddingHorizontal: SPACING.sm },
+  hint: { paddingHorizontal: SPACING.sm, textAlign: 'center' },
 });

@@ -1,11 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ReactElement, useContext, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GraphModel } from '@/core/display/graph/GraphModel';
 import { getElementLabel } from '@/core/display/readouts';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
-import { useWidth } from '@/ui/useWidth';
 import { InspectGraphContext } from '../inspector/InspectGraphContext';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
@@ -15,21 +14,20 @@ import { EmptyPlotHint } from './EmptyPlotHint';
 import { Legend } from './Legend';
 import { Plot } from './Plot';
 import { layoutPlot } from './plotLayout';
+import { useFigureSize } from './useFigureSize';
 
-const MAX_HEIGHT = 300;
+const MIN_HEIGHT = 150;
+const MIN_EQUAL_AXES_HEIGHT = 220;
 
 export function GraphElement(props: ElementProps): ReactElement {
   const { element, source } = props;
   useElementVersion(props);
-  const { fontScale } = useWindowDimensions();
-  const [width, onLayout] = useWidth();
+  const [size, onLayout] = useFigureSize();
   const inspectGraph = useContext(InspectGraphContext);
   const model = useMemo(() => new GraphModel(element), [element]);
 
-  const data = model.getData(source.run, Math.max(width, 1));
+  const data = model.getData(source.run, Math.max(size.width, 1));
   const title = getElementLabel(element, source.run);
-  const minHeight = data.series.length > 1 || element.equalAxes ? 230 : 170;
-  const height = Math.round(Math.min(MAX_HEIGHT, Math.max(minHeight, width * 0.5)));
   const inspectButton = inspectGraph && (
     <IconButton
       label={`Inspect ${title}`}
@@ -39,23 +37,29 @@ export function GraphElement(props: ElementProps): ReactElement {
     />
   );
   return (
-    <FigureCard title={title} unit={data.yUnit} caption={element.caption} action={inspectButton}>
-      <Legend series={data.series} title={title} />
+    <FigureCard
+      title={title}
+      unit={data.yUnit}
+      caption={element.caption}
+      legend={<Legend series={data.series} title={title} />}
+      action={inspectButton}
+      growWeight={data.series.length > 1 ? 3 : 1}
+    >
       <View
         accessible
         role="img"
         aria-label={describeGraph(title, data)}
         onLayout={onLayout}
-        style={{ height }}
+        style={{ height: element.equalAxes ? MIN_EQUAL_AXES_HEIGHT : MIN_HEIGHT, flexGrow: 1 }}
       >
-        {width > 0 && (
+        {size.width > 0 && (
           <Plot
             data={data}
-            layout={layoutPlot(data, { width, height, fontScale }, element.equalAxes)}
+            layout={layoutPlot(data, size, element.equalAxes)}
             graphStyle={element.graphStyle}
           />
         )}
-        {!data.yExtent && <EmptyPlotHint source={source} />}
+        {!data.yExtent && <EmptyPlotHint source={source} origin={data.origin} />}
       </View>
       {data.xName !== '' && (
         <Text variant="tiny" tone="secondaryText" style={styles.xName}>

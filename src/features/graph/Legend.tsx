@@ -20,9 +20,9 @@ export function Legend({ series, title }: LegendProps): ReactElement | null {
     <View style={styles.legend}>
       {series.map(({ name, colorIndex }, index) => (
         <View key={index} style={styles.entry}>
-          <Svg width={20} height={10} color={getSeriesColor(palette, colorIndex)}>
-            <Path d="M1 5H19" stroke="currentColor" strokeWidth={1.6} strokeLinecap="round" />
-            <Path d={createMarkerPath(index, 10, 5)} fill="currentColor" />
+          <Svg width={16} height={10} color={getSeriesColor(palette, colorIndex)}>
+            <Path d="M1 5H15" stroke="currentColor" strokeWidth={1.6} strokeLinecap="round" />
+            <Path d={createMarkerPath(index, 8, 5)} fill="currentColor" />
           </Svg>
           <Text variant="tiny" tone="secondaryText">
             {shortenSeriesName(name, title)}
@@ -34,6 +34,12 @@ export function Legend({ series, title }: LegendProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: 10,
+    rowGap: SPACING.xs,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -25,7 +25,7 @@ export function Plot({ data, layout, graphStyle, children }: PlotProps): ReactEl
   const size = { width: layout.width + 2 * BLEED, height: layout.height + 2 * BLEED };
   return (
     <>
-      <PlotAxes layout={layout} xUnit={data.xUnit} />
+      <PlotAxes layout={layout} />
       <View style={[styles.canvas, { left: layout.left - BLEED, top: layout.top - BLEED }]}>
         <Canvas style={size}>
           <Group transform={[{ translateX: BLEED }, { translateY: BLEED }]}>

@@ -3,22 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { createScale } from '@/core/display/graph/axis';
 import { Text } from '@/ui/Text';
 import { FONTS, SPACING, usePalette } from '@/ui/theme';
-import { LABEL_HEIGHT, type PlotLayout } from './plotLayout';
+import { getXTicksWithUnit, LABEL_HEIGHT, type PlotLayout } from './plotLayout';
 
 const X_LABEL_WIDTH = 96;
 /** A label this close to the right edge ends there instead of being centered on its tick. */
 const EDGE_DISTANCE = 24;
 
-interface PlotAxesProps {
-  layout: PlotLayout;
-  /** Follows the last x label. */
-  xUnit: string;
-}
-
 /** Horizontal grid lines and tick labels, positioned absolutely within the figure. */
-export function PlotAxes({ layout, xUnit }: PlotAxesProps): ReactElement {
+export function PlotAxes({ layout }: { layout: PlotLayout }): ReactElement {
   const palette = usePalette();
-  const { left, top, width, height, xTicks, yTicks } = layout;
+  const { left, top, width, height, yTicks } = layout;
   const toX = createScale(layout.xAxis, [left, left + width]);
   const toY = createScale(layout.yAxis, [top + height, top]);
   return (
@@ -36,7 +30,7 @@ export function PlotAxes({ layout, xUnit }: PlotAxesProps): ReactElement {
           <View style={{ width, height: 1, backgroundColor: palette.line }} />
         </View>
       ))}
-      {xTicks.map(({ value, label }, index) => {
+      {getXTicksWithUnit(layout).map(({ value, label }, index) => {
         const isAtEdge = toX(value) > left + width - EDGE_DISTANCE;
         const labelLeft = isAtEdge
           ? Math.min(left + width + SPACING.sm, toX(value) + EDGE_DISTANCE) - X_LABEL_WIDTH
@@ -54,7 +48,7 @@ export function PlotAxes({ layout, xUnit }: PlotAxesProps): ReactElement {
               isAtEdge && styles.edgeLabel,
             ]}
           >
-            {index === xTicks.length - 1 ? `${label} ${xUnit}`.trim() : label}
+            {label}
           </Text>
         );
       })}

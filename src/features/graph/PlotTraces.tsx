@@ -15,6 +15,8 @@ const LINE_WIDTH = 1.6;
 const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const MAX_LARGE_DOT_COUNT = 60;
+/** Dense dots fade under a fitted line, which would be lost in them. */
+const FADED_DOT_OPACITY = 0.4;
 const GUIDE_DASH_PATTERN = [5, 4];
 
 interface PlotTracesProps {
@@ -43,7 +45,9 @@ export function PlotTraces({ data, frame, graphStyle, palette }: PlotTracesProps
         return (
           <Group key={index} color={getSeriesColor(palette, series.colorIndex)}>
             <StrokedPath path={line} width={LINE_WIDTH} />
-            <StrokedPath path={dots} width={dotDiameter} />
+            <Group opacity={data.line && !isSparse ? FADED_DOT_OPACITY : 1}>
+              <StrokedPath path={dots} width={dotDiameter} />
+            </Group>
             {markers.length > 0 && (
               <Path path={markers.map(([x, y]) => createMarkerPath(index, x, y)).join('')} />
             )}
@@ -125,8 +129,6 @@ function FittedLine({ line, frame, color }: GuideProps & { line: number[] }): Re
   const toY = createScale(frame.yAxis, [frame.height, 0]);
   const [startY, endY] = frame.xAxis.domain.map((x) => toY(slope * x + intercept));
   return (
-    <Line p1={{ x: 0, y: startY }} p2={{ x: frame.width, y: endY }} color={color} strokeWidth={2}>
-      <DashPathEffect intervals={GUIDE_DASH_PATTERN} />
-    </Line>
+    <Line p1={{ x: 0, y: startY }} p2={{ x: frame.width, y: endY }} color={color} strokeWidth={2} />
   );
 }

@@ -78,7 +78,7 @@ export function GraphImage({
           { translateY: HEADER_HEIGHT + layout.top },
         ]}
       >
-        {renderLabel(appendUnit(title, data.yUnit), -layout.left, -16)}
+        {renderLabel(formatAxisName(title, data.yUnit), -layout.left, -16)}
         {legend.map(({ name, colorIndex }, index) => (
           <Group key={index}>
             <Path
@@ -108,7 +108,7 @@ export function GraphImage({
           </Group>
         ))}
         {renderLabel(
-          appendUnit(data.xName || (data.xUnit === 's' ? 'Time' : ''), data.xUnit),
+          formatAxisName(data.xName || (data.xUnit === 's' ? 'Time' : ''), layout.xTickUnit),
           width / 2,
           height + 40,
           0.5,
@@ -130,7 +130,7 @@ export function GraphImage({
   );
 }
 
-function appendUnit(name: string, unit: string): string {
+function formatAxisName(name: string, unit: string): string {
   return name && unit ? `${name} (${unit})` : name || unit;
 }
 

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { formatSignificant } from '@/core/display/formatNumber';
 import type { GraphData } from '@/core/display/graph/GraphModel';
@@ -14,6 +14,7 @@ import { describeGraph } from '../graph/describeGraph';
 import { Legend } from '../graph/Legend';
 import { Plot } from '../graph/Plot';
 import { layoutPlot } from '../graph/plotLayout';
+import { useFigureSize } from '../graph/useFigureSize';
 import { CursorOverlay, FitOverlay, getFitColor } from './PlotOverlays';
 import { usePlotGestures } from './usePlotGestures';
 
@@ -37,9 +38,8 @@ export function InspectorPlot({
   ...props
 }: InspectorPlotProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const [size, setSize] = useState({ width: 0, height: 0 });
-  const layout = layoutPlot(data, { ...size, fontScale }, element.equalAxes);
+  const [size, onLayout] = useFigureSize();
+  const layout = layoutPlot(data, size, element.equalAxes);
   const gesture = usePlotGestures({ layout, ...props });
   const rangeText = props.cursors
     .map(({ x }) => x)
@@ -64,7 +64,7 @@ export function InspectorPlot({
           role="img"
           aria-label={describeGraph(title, data)}
           collapsable={false}
-          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          onLayout={onLayout}
           style={styles.figure}
         >
           {size.width > 0 && (

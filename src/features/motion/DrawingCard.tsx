@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { getElementLabel } from '@/core/display/readouts';
@@ -9,8 +9,12 @@ import { FONTS, SPACING, usePalette } from '@/ui/theme';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
 import { useElementVersion } from '../views/useElementVersion';
+import { ViewHeightContext } from '../views/ViewHeightContext';
 
-const MAX_WIDTH = 340;
+const MAX_HEIGHT = 340;
+const MIN_HEIGHT = 190;
+/** The card's padding and title. */
+const FRAME_HEIGHT = 60;
 
 /** Shows a `vector` element (an arrow in 3D) or a `dial` (gauge, compass or spirit level). */
 export function DrawingCard(props: ElementProps): ReactElement {
@@ -19,13 +23,16 @@ export function DrawingCard(props: ElementProps): ReactElement {
   const colors = getColors(usePalette());
   const title = getElementLabel(element, source.run);
   const { width, height, shapes, description } = drawElement(element, source.run);
+  const availableHeight = (useContext(ViewHeightContext) || Infinity) - FRAME_HEIGHT;
+  const maxHeight = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, availableHeight));
+  const aspectRatio = width / height;
   return (
     <FigureCard title={title} caption={element.caption}>
       <View
         accessible
         role="img"
         aria-label={`${title}: ${description}`}
-        style={[styles.drawing, { aspectRatio: width / height }]}
+        style={[styles.drawing, { aspectRatio, maxWidth: maxHeight * aspectRatio }]}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           {shapes.map((shape, index) => (
@@ -77,5 +84,5 @@ function getColors(palette: Palette): Record<ColorToken, string> {
 }
 
 const styles = StyleSheet.create({
-  drawing: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center', marginTop: SPACING.xs },
+  drawing: { width: '100%', alignSelf: 'center', marginTop: SPACING.xs },
 });

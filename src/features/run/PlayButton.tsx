@@ -40,7 +40,15 @@ export function PlayButton({ session }: { session: RunSession }): ReactElement {
       ) : (
         <ActivityIndicator aria-label="Starting" color={palette[tone]} />
       )}
-      <Text variant="row" tone={tone} isNumeric numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="row"
+        tone={tone}
+        isNumeric
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}
+        maxFontSizeMultiplier={1.2}
+      >
         {status === 'idle' ? label : durationText}
       </Text>
     </Button>
@@ -52,7 +60,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: 5,
+    paddingHorizontal: 4,
     flexBasis: 112,
     flexShrink: 1,
     minWidth: 84,
@@ -60,4 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
     opacity: 1,
   },
+  text: { flexShrink: 1 },
 });

@@ -1,50 +1,53 @@
 import { Canvas, Image } from '@shopify/react-native-skia';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SpectrogramImage } from '@/core/audio/spectrogram/SpectrogramImage';
 import { type SpectrogramData, SpectrogramModel } from '@/core/audio/spectrogram/SpectrogramModel';
-import { createScale } from '@/core/display/graph/axis';
+import { applyUnitPrefix, createScale } from '@/core/display/graph/axis';
 import { getElementLabel } from '@/core/display/readouts';
-import { useWidth } from '@/ui/useWidth';
 import { EmptyPlotHint } from '../graph/EmptyPlotHint';
 import { PlotAxes } from '../graph/PlotAxes';
 import { layoutPlot, type PlotLayout } from '../graph/plotLayout';
+import { useFigureSize } from '../graph/useFigureSize';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
 import { useElementVersion } from '../views/useElementVersion';
 import { useSkiaImage } from '../views/useSkiaImage';
 import { ColorScale } from './ColorScale';
 
-const MIN_HEIGHT = 190;
-const MAX_HEIGHT = 320;
+const MIN_HEIGHT = 180;
 
 /** A spectrum's history as an image: time runs to the right and frequency upwards. */
 export function SpectrogramElement(props: ElementProps): ReactElement {
   const { element, source } = props;
   useElementVersion(props);
-  const { fontScale } = useWindowDimensions();
-  const [width, onLayout] = useWidth();
+  const [size, onLayout] = useFigureSize();
   const model = useMemo(() => new SpectrogramModel(element), [element]);
 
   const data = model.getData(source.run);
   const isEmpty = data.columns.length === 0;
   const title = getElementLabel(element, source.run);
-  const height = Math.round(Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, width * 0.55)));
-  const layout = layoutPlot(data, { width, height, fontScale });
+  const layout = layoutPlot({ ...data, xUnit: 's' }, size);
+  const { ticks: yTicks, unit } = applyUnitPrefix(layout.yTicks, data.yUnit);
   return (
-    <FigureCard title={title} unit={data.yUnit} caption={element.caption}>
+    <FigureCard
+      title={title}
+      unit={unit}
+      caption={element.caption}
+      legend={<ColorScale range={data.valueRange} unit={data.valueUnit} />}
+      growWeight={1}
+    >
       <View
         accessible
         role="img"
         aria-label={describeSpectrogram(title, data)}
         onLayout={onLayout}
-        style={{ height }}
+        style={styles.figure}
       >
-        {width > 0 && <PlotAxes layout={layout} xUnit="s" />}
-        {width > 0 && !isEmpty && <SpectrogramCanvas data={data} layout={layout} />}
-        {isEmpty && <EmptyPlotHint source={source} />}
+        {size.width > 0 && <PlotAxes layout={{ ...layout, yTicks }} />}
+        {size.width > 0 && !isEmpty && <SpectrogramCanvas data={data} layout={layout} />}
+        {isEmpty && <EmptyPlotHint source={source} origin="sensor" />}
       </View>
-      <ColorScale range={data.valueRange} unit={data.valueUnit} />
     </FigureCard>
   );
 }
@@ -81,4 +84,7 @@ function describeSpectrogram(title: string, { columns, yAxis, yUnit }: Spectrogr
   return `${title} spectrogram, from ${min} to ${max} ${yUnit}`;
 }
 
-const styles = StyleSheet.create({ canvas: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  figure: { height: MIN_HEIGHT, flexGrow: 1 },
+  canvas: { position: 'absolute', pointerEvents: 'none' },
+});

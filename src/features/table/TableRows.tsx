@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TableColumn } from '@/core/display/tableData';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING, usePalette } from '@/ui/theme';
 import { useWidth } from '@/ui/useWidth';
+import { ViewHeightContext } from '../views/ViewHeightContext';
 
-const MAX_VISIBLE_ROW_COUNT = 11.5;
+const MIN_VISIBLE_ROW_COUNT = 4;
+/** The card's padding, title, column headers and pager. */
+const FRAME_HEIGHT = 126;
 const ROW_HEIGHT = 32;
 const CHARACTER_WIDTH = 7.6;
 const HEADER_CHARACTER_WIDTH = 6.2;
@@ -26,16 +29,20 @@ export function TableRows({ columns, rowIndices, onDeleteRow }: TableRowsProps):
   const [availableWidth, onLayout] = useWidth();
   const textScale = Math.min(fontScale, 2);
   const rowHeight = Math.max(onDeleteRow ? MIN_TOUCH_SIZE : 0, ROW_HEIGHT * textScale);
+  const availableHeight = useContext(ViewHeightContext) - FRAME_HEIGHT;
+  const maxListHeight = Math.max(MIN_VISIBLE_ROW_COUNT * rowHeight, availableHeight);
   const lastIndex = Math.max(...rowIndices);
   const numberWidth = Math.max(2, String(lastIndex + 1).length) * CHARACTER_WIDTH * textScale;
   const minWidths = columns.map((column) => getMinWidth(column, lastIndex) * textScale);
   const fixedWidth = numberWidth + (onDeleteRow ? MIN_TOUCH_SIZE : 0);
-  const width = Math.max(
-    availableWidth,
-    minWidths.reduce((sum, w) => sum + w, fixedWidth),
-  );
+  const minColumnsWidth = minWidths.reduce((sum, minWidth) => sum + minWidth, 0);
+  const width = Math.max(availableWidth, fixedWidth + minColumnsWidth);
+  const stretch = (width - fixedWidth) / minColumnsWidth;
   const rowStyle = [styles.row, { borderColor: palette.line }];
-  const getCellStyle = (index: number): object[] => [styles.cell, { flex: minWidths[index] }];
+  const getCellStyle = (index: number): object[] => [
+    styles.cell,
+    { width: minWidths[index] * stretch },
+  ];
 
   return (
     <ScrollView horizontal tabIndex={0} onLayout={onLayout}>
@@ -43,7 +50,7 @@ export function TableRows({ columns, rowIndices, onDeleteRow }: TableRowsProps):
         <View style={[rowStyle, styles.header, onDeleteRow && { paddingRight: MIN_TOUCH_SIZE }]}>
           <View style={{ width: numberWidth }} />
           {columns.map(({ name, unit }, index) => (
-            <Text key={index} variant="tiny" style={getCellStyle(index)}>
+            <Text key={index} variant="tiny" style={[getCellStyle(index), styles.headerCell]}>
               {name}
               <Text variant="tiny" tone="secondaryText">
                 {unit && `\n${unit}`}
@@ -51,7 +58,7 @@ export function TableRows({ columns, rowIndices, onDeleteRow }: TableRowsProps):
             </Text>
           ))}
         </View>
-        <View style={{ height: Math.min(rowIndices.length, MAX_VISIBLE_ROW_COUNT) * rowHeight }}>
+        <View style={{ height: Math.min(rowIndices.length * rowHeight, maxListHeight) }}>
           <FlashList
             data={rowIndices}
             nestedScrollEnabled
@@ -100,6 +107,7 @@ function getMinWidth({ name, formatCell }: TableColumn, lastIndex: number): numb
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
-  header: { alignItems: 'flex-end', paddingBottom: 6 },
+  header: { alignItems: 'flex-start', paddingBottom: 6 },
+  headerCell: { paddingLeft: 6 },
   cell: { textAlign: 'right' },
 });

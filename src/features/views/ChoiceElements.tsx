@@ -1,6 +1,13 @@
-import type { ReactElement } from 'react';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBoundValues, getElementLabel, getOptionValues } from '@/core/display/readouts';
+import {
+  describeKeptPoints,
+  getBoundValues,
+  getElementLabel,
+  getOptionValues,
+} from '@/core/display/readouts';
+import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Select } from '@/ui/Select';
 import { SwitchRow } from '@/ui/SwitchRow';
@@ -39,6 +46,7 @@ export function ToggleElement(props: ElementProps): ReactElement {
     <Card style={styles.card}>
       <SwitchRow
         label={getElementLabel(element, source.run)}
+        labelVariant="label"
         caption={element.caption}
         value={Boolean(value)}
         onChange={(isOn) => source.controls?.setParameter(element.bindings[0], isOn ? 1 : 0)}
@@ -49,20 +57,33 @@ export function ToggleElement(props: ElementProps): ReactElement {
 }
 
 export function ButtonElement({ element, source }: ElementProps): ReactElement {
+  const isEnabled = useSyncExternalStore(
+    source.subscribe,
+    () => source.controls?.canPressButton(element.bindings) ?? false,
+  );
+  const keptText = useSyncExternalStore(source.subscribe, () =>
+    describeKeptPoints(element, source.run),
+  );
   return (
     <View style={styles.button}>
       <TextButton
         label={getElementLabel(element, source.run)}
         variant="secondary"
         onPress={() => source.controls?.pressButton(element.bindings)}
-        disabled={!source.controls}
+        disabled={!isEnabled}
       />
+      {keptText !== '' && (
+        <View aria-live="polite" style={styles.confirmation}>
+          <Badge label={keptText} tone="success" icon={CircleCheck} />
+        </View>
+      )}
       <Caption>{element.caption}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.md },
+  card: { paddingVertical: SPACING.sm },
+  confirmation: { alignItems: 'center' },
   button: { gap: SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatTitleUnit } from '@/core/display/readouts';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { FONTS, SPACING } from '@/ui/theme';
@@ -9,6 +10,10 @@ interface FigureCardProps {
   title: string;
   unit?: string;
   caption?: string;
+  /** Shares the title's line if there is room. */
+  legend?: ReactNode;
+  /** The card's share of the height that its view leaves unused. */
+  growWeight?: number;
   /** An icon button at the end of the title row. */
   action?: ReactNode;
   children: ReactNode;
@@ -19,18 +24,23 @@ export function FigureCard({
   title,
   unit = '',
   caption = '',
+  legend,
+  growWeight = 0,
   action,
   children,
 }: FigureCardProps): ReactElement {
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { flexGrow: growWeight }]}>
       <View style={styles.header}>
-        <Text variant="label" style={styles.title}>
-          {title}
-          <Text variant="label" tone="secondaryText" style={styles.unit}>
-            {unit && ` ${unit}`}
+        <View style={styles.heading}>
+          <Text variant="label" style={styles.title}>
+            {title}
+            <Text variant="label" tone="secondaryText" style={styles.unit}>
+              {unit && ` ${formatTitleUnit(unit)}`}
+            </Text>
           </Text>
-        </Text>
+          {legend}
+        </View>
         {action && <View style={styles.action}>{action}</View>}
       </View>
       {children}
@@ -41,8 +51,17 @@ export function FigureCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.lg },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  title: { flexShrink: 1 },
   unit: { fontFamily: FONTS.regular },
   action: { margin: -SPACING.md },
 });

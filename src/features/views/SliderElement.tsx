@@ -1,26 +1,23 @@
 import Slider from '@react-native-community/slider';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber, parseTypedNumber } from '@/core/display/formatNumber';
 import { getBoundValues, getElementLabel, getElementUnit } from '@/core/display/readouts';
 import { createSliderScale } from '@/core/display/sliderScale';
 import { Card } from '@/ui/Card';
 import { ErrorText } from '@/ui/ErrorText';
-import { Input } from '@/ui/Input';
 import { Text } from '@/ui/Text';
-import { FONTS, MIN_TOUCH_SIZE, SPACING, usePalette } from '@/ui/theme';
+import { MIN_TOUCH_SIZE, SPACING, usePalette } from '@/ui/theme';
 import { Caption } from './Caption';
 import type { ElementProps } from './ElementProps';
+import { SliderField } from './SliderField';
 import { useElementVersion } from './useElementVersion';
 import { useThrottledCallback } from './useThrottledCallback';
-
-const DIGIT_WIDTH = 10.5;
 
 export function SliderElement(props: ElementProps): ReactElement {
   const { element, source } = props;
   const { min, max, bindings } = element;
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
   useElementVersion(props);
   /** The field's text while it is being edited or is invalid. */
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -64,7 +61,7 @@ export function SliderElement(props: ElementProps): ReactElement {
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        <Input
+        <SliderField
           label={unit ? `${label} in ${unit}` : label}
           value={typedText ?? valueText}
           onChangeText={changeText}
@@ -75,9 +72,10 @@ export function SliderElement(props: ElementProps): ReactElement {
           selectTextOnFocus
           readOnly={!source.controls}
           isInvalid={isInvalid}
-          style={[styles.input, { width: 30 + digitCount * DIGIT_WIDTH * Math.min(fontScale, 2) }]}
+          unit={unit}
+          digitCount={digitCount}
+          isFocused={valueBeforeEdit !== null}
         />
-        {unit !== '' && <Text variant="row">{unit}</Text>}
       </View>
       <Slider
         accessibilityLabel={label}
@@ -112,9 +110,8 @@ export function SliderElement(props: ElementProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.md },
+  card: { gap: 0, paddingTop: 6, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
-  input: { fontFamily: FONTS.semibold, fontVariant: ['tabular-nums'], textAlign: 'center' },
-  slider: { height: MIN_TOUCH_SIZE },
+  slider: { height: MIN_TOUCH_SIZE, marginVertical: -SPACING.xs },
 });

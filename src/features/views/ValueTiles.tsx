@@ -13,21 +13,37 @@ import { ReadoutText } from './ReadoutText';
 /** Three tiles share a row only if their labels are this short, like x, y and z. */
 const MAX_COMPACT_LABEL_LENGTH = 3;
 const MIN_COMPACT_WINDOW_WIDTH = 350;
+/** Below this window width, in units of the text size, "C♯5 +12 cents" needs two lines. */
+const MIN_INLINE_NOTE_WINDOW_WIDTH = 375;
+/** From this text size factor on, each tile has a row of its own. */
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 interface ValueTilesProps {
   elements: readonly ViewElement[];
   source: RunSource;
+  isInNarrowColumn?: boolean;
 }
 
-export function ValueTiles({ elements, source }: ValueTilesProps): ReactElement {
+export function ValueTiles({ elements, source, isInNarrowColumn }: ValueTilesProps): ReactElement {
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const labels = elements.map((element) => getElementLabel(element, source.run));
   const isCompact =
+    !isInNarrowColumn &&
     elements.length % 3 === 0 &&
     fontScale < 1.3 &&
     labels.every((label) => label.length <= MAX_COMPACT_LABEL_LENGTH);
   const isNarrow = isCompact && width < MIN_COMPACT_WINDOW_WIDTH;
+  const isSingleColumn = isInNarrowColumn || fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const regularBasis = isSingleColumn ? '100%' : '45%';
+
+  function isStacked({ valueFormat, bindings }: ViewElement): boolean {
+    if (isSingleColumn || elements.length === 1) return false;
+    const hasUncertainty = bindings.length > 1;
+    return valueFormat === 'note'
+      ? width / fontScale < MIN_INLINE_NOTE_WINDOW_WIDTH
+      : hasUncertainty;
+  }
 
   return (
     <View style={[styles.tiles, isNarrow && styles.narrowTiles]}>
@@ -36,7 +52,7 @@ export function ValueTiles({ elements, source }: ValueTilesProps): ReactElement 
           key={index}
           style={[
             styles.tile,
-            { flexBasis: isCompact ? '28%' : '45%' },
+            { flexBasis: isCompact ? '28%' : regularBasis },
             isNarrow && styles.narrowTile,
           ]}
         >
@@ -63,6 +79,7 @@ export function ValueTiles({ elements, source }: ValueTilesProps): ReactElement 
             source={source}
             size="readout"
             isSuffixHidden={isCompact}
+            isStacked={isStacked(element)}
           />
           <Caption>{element.caption}</Caption>
         </Card>

@@ -21,6 +21,8 @@ const SLIDER = {
   max: 2,
   step: 0.01,
 };
+const KEEP_BUTTON = { type: 'button', label: 'Keep', bindings: ['kept'] };
+const APPEND_STEP = { op: 'append', inputs: ['a'], outputs: ['kept'] };
 
 async function renderElements(elements, steps = [], hiddenElements = []) {
   const { services, clock } = await createTestPhone();
@@ -97,11 +99,8 @@ it('sets a toggle to 0 when it is switched off', async () => {
 
 it('adds table rows with a button and deletes one', async () => {
   const { engine, feedSample } = await renderElements(
-    [
-      { type: 'button', label: 'Keep', bindings: ['kept'] },
-      { type: 'table', bindings: ['kept'] },
-    ],
-    [{ op: 'append', inputs: ['a'], outputs: ['kept'] }],
+    [KEEP_BUTTON, { type: 'table', bindings: ['kept'] }],
+    [APPEND_STEP],
   );
   for (const value of [5, 7]) {
     await feedSample('a', value);
@@ -110,6 +109,30 @@ it('adds table rows with a button and deletes one', async () => {
   await press('Delete row 1');
 
   expect(getValues(engine, 'kept')).toEqual([7]);
+});
+
+it('disables a table button until there is a value to keep', async () => {
+  const { feedSample } = await renderElements([KEEP_BUTTON], [APPEND_STEP]);
+  expect(screen.getByRole('button', { name: 'Keep' })).toBeDisabled();
+
+  await feedSample('a', 5);
+
+  expect(screen.getByRole('button', { name: 'Keep' })).toBeEnabled();
+});
+
+it('counts the kept points below a table button', async () => {
+  const { feedSample } = await renderElements([KEEP_BUTTON], [APPEND_STEP]);
+  await feedSample('a', 5);
+  await press('Keep');
+  await press('Keep');
+
+  expect(screen.getByText('2 points kept')).toBeOnTheScreen();
+});
+
+it('asks for a kept point in an empty graph of table columns', async () => {
+  await renderElements([KEEP_BUTTON, { type: 'graph', bindings: ['kept'] }], [APPEND_STEP]);
+
+  expect(screen.getByText('Keep a point to see it here')).toBeOnTheScreen();
 });
 
 it('shows the option of a bound info element as its status', async () => {

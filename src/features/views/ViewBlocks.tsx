@@ -1,6 +1,6 @@
-import { type ComponentType, memo, type ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { isFigureBlock, layoutView, type ViewBlock } from '@/core/display/layoutView';
+import { getWideLayout, layoutView, type ViewBlock } from '@/core/display/layoutView';
 import type { ElementType } from '@/core/experiment/elementSchema';
 import type { ViewDefinition } from '@/core/experiment/schema';
 import type { RunSource } from '@/core/session/RunSource';
@@ -16,6 +16,7 @@ import { ResultCard } from './ResultCard';
 import { SliderElement } from './SliderElement';
 import { TableElement } from '../table/TableElement';
 import { ValueTiles } from './ValueTiles';
+import { ViewHeightContext } from './ViewHeightContext';
 
 const ELEMENT_COMPONENTS: Record<ElementType, ComponentType<ElementProps>> = {
   graph: GraphElement,
@@ -37,33 +38,62 @@ interface ViewBlocksProps {
   source: RunSource;
 }
 
-/** Draws the elements of one view. On a wide screen, figures get a column of their own. */
+/** Draws the elements of one view, in two columns on a wide screen. Graphs fill spare height. */
 export const ViewBlocks = memo(function ViewBlocks({ view, source }: ViewBlocksProps) {
   const { width } = useWindowDimensions();
+  const minHeight = useContext(ViewHeightContext);
+  const columnStyle = [styles.column, { minHeight }];
   const blocks = layoutView(view.elements);
-  const renderBlocks = (selected: ViewBlock[]): ReactElement[] =>
-    selected.map((block) => <Block key={blocks.indexOf(block)} block={block} source={source} />);
+  const layout = width >= WIDE_LAYOUT_WIDTH ? getWideLayout(blocks, minHeight) : null;
+  const renderBlocks = (selected: ViewBlock[], isNarrow = false): ReactElement[] =>
+    selected.map((block) => (
+      <Block key={blocks.indexOf(block)} block={block} source={source} isNarrow={isNarrow} />
+    ));
 
-  const figures = blocks.filter(isFigureBlock);
-  if (width < WIDE_LAYOUT_WIDTH || figures.length === 0 || figures.length === blocks.length) {
-    return <View style={styles.column}>{renderBlocks(blocks)}</View>;
+  switch (layout?.type) {
+    case 'split':
+      return (
+        <View style={styles.columns}>
+          <View
+            style={[styles.column, layout.isLeftNarrow ? styles.tileColumn : styles.valueColumn]}
+          >
+            {renderBlocks(layout.left, layout.isLeftNarrow)}
+          </View>
+          <View style={[columnStyle, styles.figureColumn]}>{renderBlocks(layout.right)}</View>
+        </View>
+      );
+    case 'grid':
+      return (
+        <View style={columnStyle}>
+          {layout.rows.map((row, rowIndex) => (
+            <View key={rowIndex} style={styles.gridRow}>
+              {row.map((block, index) => (
+                <View key={index} style={styles.figureColumn}>
+                  {renderBlocks([block])}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      );
+    default:
+      return <View style={columnStyle}>{renderBlocks(blocks)}</View>;
   }
-  return (
-    <View style={styles.columns}>
-      <View style={[styles.column, styles.valueColumn]}>
-        {renderBlocks(blocks.filter((block) => !isFigureBlock(block)))}
-      </View>
-      <View style={[styles.column, styles.figureColumn]}>{renderBlocks(figures)}</View>
-    </View>
-  );
 });
 
-function Block({ block, source }: { block: ViewBlock; source: RunSource }): ReactElement {
+interface BlockProps {
+  block: ViewBlock;
+  source: RunSource;
+  /** Whether the column is only as wide as one tile. */
+  isNarrow: boolean;
+}
+
+function Block({ block, source, isNarrow }: BlockProps): ReactElement {
   switch (block.type) {
     case 'result':
       return <ResultCard element={block.element} status={block.status} source={source} />;
     case 'tiles':
-      return <ValueTiles elements={block.elements} source={source} />;
+      return <ValueTiles elements={block.elements} source={source} isInNarrowColumn={isNarrow} />;
     case 'element': {
       const Element = ELEMENT_COMPONENTS[block.element.type];
       return <Element element={block.element} source={source} />;
@@ -74,6 +104,8 @@ function Block({ block, source }: { block: ViewBlock; source: RunSource }): Reac
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   column: { gap: SPACING.md },
-  valueColumn: { flex: 4, maxWidth: 440 },
+  tileColumn: { flex: 1.5, minWidth: 180, maxWidth: 240 },
+  valueColumn: { flex: 4, maxWidth: 380 },
   figureColumn: { flex: 5 },
+  gridRow: { flexDirection: 'row', flexGrow: 1, gap: SPACING.md },
 });

@@ -8,6 +8,7 @@ import { SPACING } from '@/ui/theme';
 import { GraphInspector } from '../inspector/GraphInspector';
 import { InspectGraphContext } from '../inspector/InspectGraphContext';
 import { ViewBlocks } from './ViewBlocks';
+import { ViewHeightContext } from './ViewHeightContext';
 
 interface ViewTabsProps {
   source: RunSource;
@@ -23,6 +24,8 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
   // The view beneath the inspector keeps its scroll position, but receives no updates.
   const coveredSource = useMemo(() => createReadOnlySource(source.run), [source]);
   const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [scrollViewHeight, setScrollViewHeight] = useState(0);
+  const paddingBottom = useBottomPadding();
   const viewIndex = Math.min(selectedIndex, views.length - 1);
   return (
     <View style={styles.container}>
@@ -46,15 +49,18 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
         ref={scrollViewRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: useBottomPadding() }]}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        onLayout={({ nativeEvent }) => setScrollViewHeight(Math.floor(nativeEvent.layout.height))}
       >
         {children}
         <InspectGraphContext value={setInspectedElement}>
-          <ViewBlocks
-            key={viewIndex}
-            view={views[viewIndex]}
-            source={inspectedElement ? coveredSource : source}
-          />
+          <ViewHeightContext value={Math.max(0, scrollViewHeight - paddingBottom)}>
+            <ViewBlocks
+              key={viewIndex}
+              view={views[viewIndex]}
+              source={inspectedElement ? coveredSource : source}
+            />
+          </ViewHeightContext>
         </InspectGraphContext>
       </ScrollView>
       {inspectedElement && (

@@ -1,6 +1,8 @@
 import { scaleLinear } from 'd3-scale';
+import type { DataBuffer } from '../../buffers/DataBuffer';
 import type { RunData } from '../../buffers/RunData';
 import type { ViewElement } from '../../experiment/elementSchema';
+import type { DataOrigin } from '../getEmptyHint';
 import { getBoundValues, getElementUnit } from '../readouts';
 import { type Axis, fitDomain, getExtent } from './axis';
 import { decimateTrace, type Points, type Range } from './decimateTrace';
@@ -30,6 +32,7 @@ export interface GraphData {
   levels: number[];
   /** Slope and intercept from the element's `lineBindings`. */
   line: [slope: number, intercept: number] | null;
+  origin: DataOrigin;
 }
 
 /** Overrides the automatic axes, as when the user zooms. */
@@ -85,7 +88,7 @@ export class GraphModel {
       fitDomain(extent, this.yDomain, isLogY),
     );
 
-    const { xBuffer } = splitGraphBindings(element, run);
+    const { xBuffer, yBuffers } = splitGraphBindings(element, run);
     const emptyXDomain = isTimeAxis ? EMPTY_TIME_DOMAIN : EMPTY_DOMAIN;
     return {
       series,
@@ -97,6 +100,7 @@ export class GraphModel {
       yExtent,
       levels,
       line: Number.isFinite(slope + intercept) ? [slope, intercept] : null,
+      origin: getOrigin(yBuffers[0], run),
     };
   }
 
@@ -111,6 +115,11 @@ export class GraphModel {
     const endTime = Math.max(windowSeconds, ...lastTimes);
     return [endTime - windowSeconds, endTime];
   }
+}
+
+function getOrigin(buffer: DataBuffer, { experiment }: RunData): DataOrigin {
+  if (buffer.kind === 'table') return 'keptPoints';
+  return experiment.inputs.length === 0 && experiment.audioOutput ? 'speaker' : 'sensor';
 }
 
 /** A sensor that reports only changes still has its last value at `endTime`. */

@@ -68,6 +68,18 @@ export function getTicks({ domain, isLog }: Axis, count: number): Tick[] {
   return values.map((value) => ({ value, label: formatTick(value, step) }));
 }
 
+/** Relabels coarse ticks in Hz as kHz, and fine ticks in s as ms. Tick values do not change. */
+export function applyUnitPrefix(ticks: Tick[], unit: string): { ticks: Tick[]; unit: string } {
+  if (ticks.length < 2) return { ticks, unit };
+  const step = ticks[1].value - ticks[0].value;
+  const magnitude = Math.max(-ticks[0].value, ticks[ticks.length - 1].value);
+  const relabel = (factor: number): Tick[] =>
+    ticks.map(({ value }) => ({ value, label: formatTick(value * factor, step * factor) }));
+  if (unit === 'Hz' && step >= 500) return { ticks: relabel(1e-3), unit: 'kHz' };
+  if (unit === 's' && magnitude < 0.1) return { ticks: relabel(1e3), unit: 'ms' };
+  return { ticks, unit };
+}
+
 function getLogTicks(domain: Range, count: number): Tick[] {
   const decadeCount = Math.log10(domain[1] / domain[0]);
   const mantissas = decadeCount * 3 <= count + 1 ? [1, 2, 5] : [1];

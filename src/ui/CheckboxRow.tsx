@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
-import { FONTS, RADIUS, SPACING, usePalette } from './theme';
+import { FONTS, LARGE_FONT_SCALE, RADIUS, SPACING, usePalette } from './theme';
 
 interface CheckboxRowProps {
   label: string;
@@ -23,6 +23,7 @@ export function CheckboxRow({
   role = 'checkbox',
 }: CheckboxRowProps): ReactElement {
   const palette = usePalette();
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const boxColors = isChecked
     ? { backgroundColor: palette.accent, borderColor: palette.accent }
     : { borderColor: palette.secondaryText };
@@ -37,14 +38,16 @@ export function CheckboxRow({
       <View style={[styles.box, role === 'radio' && styles.round, boxColors]}>
         {isChecked && <Check size={15} strokeWidth={3} color={palette.onAccent} />}
       </View>
-      <Text variant="row" style={styles.label}>
-        {label}
-      </Text>
-      {detail ? (
-        <Text tone="secondaryText" isNumeric>
-          {detail}
+      <View style={[styles.texts, !isStacked && styles.inlineTexts]}>
+        <Text variant="row" style={styles.label}>
+          {label}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text tone="secondaryText" isNumeric>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Button>
   );
 }
@@ -60,5 +63,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   round: { borderRadius: RADIUS.full },
-  label: { flex: 1, fontFamily: FONTS.medium, paddingVertical: SPACING.sm },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
+  inlineTexts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  label: { flexShrink: 1, fontFamily: FONTS.medium },
 });

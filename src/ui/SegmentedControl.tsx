@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
 import { RADIUS, SPACING, usePalette } from './theme';
@@ -28,6 +34,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  // Equal widths would break a long word of large text.
+  const { fontScale } = useWindowDimensions();
+  const hasEqualWidths = options.length <= 3 && fontScale <= 1.15;
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
@@ -43,12 +52,13 @@ export function SegmentedControl<Value extends string | number>({
             role={isTabList ? 'tab' : 'radio'}
             {...{ [isTabList ? 'aria-selected' : 'aria-checked']: isSelected }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length <= 3 && styles.equalSegment]}
+            style={[styles.segment, hasEqualWidths && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: palette.raisedFill }]}>
               <Text
                 variant="label"
                 tone={isSelected ? 'text' : 'secondaryText'}
+                maxFontSizeMultiplier={1.5}
                 style={styles.text}
               >
                 {option.label}

@@ -18,6 +18,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   result: 1.2,
   title: 1.4,
   readout: 1.5,
+  sheetTitle: 1.6,
+  heading: 1.5,
   tiny: 1.4,
 };
 

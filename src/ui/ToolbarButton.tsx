@@ -21,7 +21,13 @@ export function ToolbarButton({
   return (
     <Button style={styles.button} {...props}>
       <Icon size={21} color={palette[tone]} />
-      <Text variant="tiny" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="tiny"
+        tone={tone}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
         {props.label}
       </Text>
     </Button>

@@ -8,6 +8,8 @@ export const MIN_TOUCH_SIZE = 44;
 export const WIDE_LAYOUT_WIDTH = 700;
 /** Lists and forms are centered at this width on large screens. */
 export const MAX_CONTENT_WIDTH = 720;
+/** From this system text size factor on, content that sits side by side is stacked. */
+export const LARGE_FONT_SCALE = 1.4;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

@@ -2,7 +2,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RunData } from '@/core/buffers/RunData';
 import { getAreaKey, getMeasuredArea } from '@/core/camera/cameraInput';
 import type { MeasuredArea } from '@/core/camera/measureFrame';
@@ -10,7 +10,7 @@ import { RunSession } from '@/core/session/RunSession';
 import type { CameraPreview } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui/Badge';
-import { SPACING } from '@/ui/theme';
+import { LARGE_FONT_SCALE, SPACING } from '@/ui/theme';
 import { useWidth } from '@/ui/useWidth';
 import { Caption } from '../views/Caption';
 import type { ElementProps } from '../views/ElementProps';
@@ -47,6 +47,7 @@ export function CameraElement({ element, source }: ElementProps): ReactElement {
   const { subscribeToCameraPreview } = useServices();
   const [preview, setPreview] = useState<CameraPreview | null>(null);
   const [width, onLayout] = useWidth();
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const isLive = source instanceof RunSession;
   useEffect(() => {
     if (isLive) return subscribeToCameraPreview(setPreview);
@@ -56,13 +57,13 @@ export function CameraElement({ element, source }: ElementProps): ReactElement {
   const { badge, detail } = STATUSES[isLive ? (preview?.exposure ?? 'off') : 'recorded'];
   return (
     <FigureCard title={element.label || 'Camera'} caption={element.caption}>
-      <View onLayout={onLayout} style={styles.row}>
+      <View onLayout={onLayout} style={isStacked ? styles.stack : styles.row}>
         <Viewfinder
           thumbnail={preview?.thumbnail ?? null}
           areas={getAreas(source.run)}
           width={Math.min(MAX_VIEWFINDER_WIDTH, Math.floor(0.46 * width))}
         />
-        <View style={styles.status}>
+        <View style={[styles.status, !isStacked && styles.statusColumn]}>
           <Badge {...badge} />
           <Caption>{detail}</Caption>
         </View>
@@ -83,5 +84,7 @@ function getAreas({ experiment, buffers }: RunData): MeasuredArea[] {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  status: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm },
+  stack: { gap: SPACING.md },
+  statusColumn: { flex: 1 },
+  status: { alignItems: 'flex-start', gap: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { SPACING } from '@/ui/theme';
-import { formatQuantity } from './ResultRows';
+import { formatAxisQuantity } from './ResultRows';
 import type { Selection } from './Selection';
 
 const CURSOR_NAMES = ['A', 'B'];
@@ -29,10 +29,10 @@ export function CursorRows({
           </Text>
           <View style={styles.values}>
             <Text variant="row" isNumeric>
-              {formatQuantity(y, data.yUnit)}
+              {formatAxisQuantity(y, data.yUnit, data.yAxis)}
             </Text>
             <Text variant="caption" tone="secondaryText" isNumeric>
-              at {formatQuantity(x, data.xUnit)}
+              at {formatAxisQuantity(x, data.xUnit, data.xAxis)}
             </Text>
           </View>
           <IconButton

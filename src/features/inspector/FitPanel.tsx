@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount } from '@/core/display/formatNumber';
 import { fitDomain, getExtent } from '@/core/display/graph/axis';
 import type { GraphData } from '@/core/display/graph/GraphModel';
-import { FIT_MODELS } from '@/core/fitting/models';
+import { FIT_MODELS, getFitModel } from '@/core/fitting/models';
 import type { FitFailure, FitModelId } from '@/core/fitting/types';
 import type { RangeFit } from '@/core/inspector/fitRange';
 import { Banner } from '@/ui/Banner';
@@ -21,7 +21,11 @@ import { describeEquation, describeParameters } from './describeFit';
 import { formatQuantity, ResultRows } from './ResultRows';
 
 const RESIDUAL_PLOT_HEIGHT = 120;
-const MODEL_OPTIONS = FIT_MODELS.map(({ id, name }) => ({ value: id, label: name }));
+/** The chips scroll sideways, so the curves that are used most come first. */
+const MODEL_ORDER: FitModelId[] = ['line', 'dampedSine', 'parabola'];
+const MODEL_OPTIONS = [...new Set([...MODEL_ORDER.map(getFitModel), ...FIT_MODELS])].map(
+  ({ id, name }) => ({ value: id, label: name }),
+);
 
 interface FitPanelProps {
   data: GraphData;
@@ -41,7 +45,9 @@ export function FitPanel({
   const palette = usePalette();
   return (
     <>
-      <Chips label="Curve" options={MODEL_OPTIONS} value={modelId} onChange={onChangeModel} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Chips label="Curve" options={MODEL_OPTIONS} value={modelId} onChange={onChangeModel} />
+      </ScrollView>
       {modelId === null && (
         <Caption>Drag the handles around the part you want, then pick a curve.</Caption>
       )}

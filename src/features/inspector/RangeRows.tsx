@@ -3,7 +3,7 @@ import { formatCount } from '@/core/display/formatNumber';
 import type { GraphData } from '@/core/display/graph/GraphModel';
 import { getFitModel, getParameterUnit } from '@/core/fitting/models';
 import { computeRangeStatistics } from '@/core/inspector/rangeStatistics';
-import { formatQuantity, ResultRows } from './ResultRows';
+import { formatAxisQuantity, formatQuantity, ResultRows } from './ResultRows';
 import type { Selection } from './Selection';
 import { useSlicedResult } from './useSlicedResult';
 
@@ -26,8 +26,8 @@ export function RangeRows({
     <>
       <ResultRows
         rows={[
-          ['Δx', formatQuantity(second.x - first.x, xUnit)],
-          ['Δy', formatQuantity(second.y - first.y, yUnit)],
+          ['Δx', formatAxisQuantity(second.x - first.x, xUnit, data.xAxis)],
+          ['Δy', formatAxisQuantity(second.y - first.y, yUnit, data.yAxis)],
           ['Slope', formatQuantity(slope, getParameterUnit(slopeParameter, xUnit, yUnit))],
         ]}
       />

@@ -74,7 +74,10 @@ export function ReanalysisBanner({
 
 function formatTimeRange([start, end]: Range): string {
   const decimals = end - start < 1 ? 2 : 1;
-  return `${formatNumber(start, decimals)} s to ${formatNumber(end, decimals)} s`;
+  // Truncated like the run's duration, so that the two agree.
+  const formatTime = (seconds: number): string =>
+    formatNumber(Math.floor(seconds * 10 ** decimals + 1e-6) / 10 ** decimals, decimals);
+  return `${formatTime(start)} s to ${formatTime(end)} s`;
 }
 
 const styles = StyleSheet.create({

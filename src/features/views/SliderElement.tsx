@@ -54,6 +54,7 @@ export function SliderElement(props: ElementProps): ReactElement {
     setValueThrottled(scale.toValue(position));
   }
 
+  const thumbColor = palette.isDark ? palette.text : palette.accent;
   const digitCount = Math.max(formatNumber(max, scale.decimals).length, valueText.length);
   return (
     <Card style={styles.card}>
@@ -92,9 +93,9 @@ export function SliderElement(props: ElementProps): ReactElement {
           setDragStartPosition(null);
         }}
         disabled={!source.controls}
-        minimumTrackTintColor={palette.accent}
+        minimumTrackTintColor={source.controls ? palette.accent : palette.secondaryText}
         maximumTrackTintColor={palette.fill}
-        thumbTintColor={palette.isDark ? palette.text : palette.accent}
+        thumbTintColor={source.controls ? thumbColor : palette.secondaryText}
         thumbSize={24}
         style={styles.slider}
       />

@@ -32,7 +32,9 @@ export function SliderField({
   const borderColor = props.isInvalid ? palette.danger : focusColor;
   return (
     <View style={styles.field}>
-      <View style={[styles.box, { backgroundColor: palette.fill, borderColor }]} />
+      {!props.readOnly && (
+        <View style={[styles.box, { backgroundColor: palette.fill, borderColor }]} />
+      )}
       <Input {...props} style={[styles.input, { width, paddingRight }]} />
       <View aria-hidden onLayout={onUnitLayout} style={styles.unit}>
         <Text variant="row" tone="secondaryText" numberOfLines={1}>

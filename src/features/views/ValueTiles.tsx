@@ -6,7 +6,7 @@ import type { RunSource } from '@/core/session/RunSource';
 import { Card } from '@/ui/Card';
 import { getSeriesColor } from '@/ui/palette';
 import { Text } from '@/ui/Text';
-import { RADIUS, SPACING, usePalette } from '@/ui/theme';
+import { LARGE_FONT_SCALE, RADIUS, SPACING, usePalette } from '@/ui/theme';
 import { Caption } from './Caption';
 import { ReadoutText } from './ReadoutText';
 
@@ -15,8 +15,6 @@ const MAX_COMPACT_LABEL_LENGTH = 3;
 const MIN_COMPACT_WINDOW_WIDTH = 350;
 /** Below this window width, in units of the text size, "C♯5 +12 cents" needs two lines. */
 const MIN_INLINE_NOTE_WINDOW_WIDTH = 375;
-/** From this text size factor on, each tile has a row of its own. */
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 interface ValueTilesProps {
   elements: readonly ViewElement[];
@@ -34,7 +32,7 @@ export function ValueTiles({ elements, source, isInNarrowColumn }: ValueTilesPro
     fontScale < 1.3 &&
     labels.every((label) => label.length <= MAX_COMPACT_LABEL_LENGTH);
   const isNarrow = isCompact && width < MIN_COMPACT_WINDOW_WIDTH;
-  const isSingleColumn = isInNarrowColumn || fontScale >= SINGLE_COLUMN_FONT_SCALE;
+  const isSingleColumn = isInNarrowColumn || fontScale >= LARGE_FONT_SCALE;
   const regularBasis = isSingleColumn ? '100%' : '45%';
 
   function isStacked({ valueFormat, bindings }: ViewElement): boolean {

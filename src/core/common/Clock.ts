@@ -23,7 +23,11 @@ export function createSystemClock(): Clock {
   };
 }
 
+export function waitForDelay(clock: Clock, delaySeconds: number): Promise<void> {
+  return new Promise((resolve) => clock.setTimeout(resolve, delaySeconds));
+}
+
 /** Lets pending input events, timers and rendering run between two slices of a long task. */
 export function yieldToEventLoop(clock: Clock): Promise<void> {
-  return new Promise((resolve) => clock.setTimeout(resolve, 0));
+  return waitForDelay(clock, 0);
 }

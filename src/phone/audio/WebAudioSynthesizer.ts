@@ -5,7 +5,7 @@ import type {
   OscillatorNode,
 } from 'react-native-audio-api';
 import { createChirp, type Playback } from '@/core/audio/playback';
-import type { Clock } from '@/core/common/Clock';
+import { type Clock, waitForDelay } from '@/core/common/Clock';
 
 /** Time constant of every change. An abrupt change would click. */
 const RAMP_SECONDS = 0.015;
@@ -56,7 +56,7 @@ export class WebAudioSynthesizer {
 
   /** Call `fadeOut` first. */
   async close(): Promise<void> {
-    await new Promise<void>((resolve) => this.clock.setTimeout(resolve, FADE_OUT_SECONDS));
+    await waitForDelay(this.clock, FADE_OUT_SECONDS);
     await this.context.close();
   }
 

@@ -4,7 +4,7 @@ import {
   getMeasuredArea,
   getRequestedRateHz,
 } from '@/core/camera/cameraInput';
-import type { Clock } from '@/core/common/Clock';
+import { type Clock, waitForDelay } from '@/core/common/Clock';
 import { INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
 import type { InputDefinition } from '@/core/experiment/schema';
 import type { InputContext } from '@/core/session/ports';
@@ -52,7 +52,7 @@ export class Capture {
     if (!(await this.resolveWithin(FIRST_FRAME_TIMEOUT_SECONDS, firstFrame))) {
       throw new Error(`camera must deliver a frame within ${FIRST_FRAME_TIMEOUT_SECONDS} s`);
     }
-    await new Promise<void>((resolve) => this.clock.setTimeout(resolve, ADJUSTMENT_SECONDS));
+    await waitForDelay(this.clock, ADJUSTMENT_SECONDS);
     const isLocked = await this.resolveWithin(LOCK_TIMEOUT_SECONDS, this.camera.lockExposure());
     this.exposure = isLocked ? 'locked' : 'automatic';
   }

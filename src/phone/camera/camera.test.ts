@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 import { getDefaultCameraDevice, VisionCamera } from 'react-native-vision-camera';
-import { createRuntimeThreadProvider } from 'react-native-vision-camera-worklets';
 import { ManualClock } from '@dev/fakes/ManualClock';
-import { createFrame } from '@test/createFrame';
+import { FRAME_SECONDS, installFakeCamera, RED } from '@test/fakeNativeCamera';
 import { createCameraAdapters } from '.';
 
 jest.mock('react-native-vision-camera', () => ({
@@ -15,78 +14,11 @@ jest.mock('react-native-vision-camera-worklets', () => ({
 }));
 
 const IS_IOS = Platform.OS === 'ios';
-const FRAME_SECONDS = 1 / 30;
-/** The camera's clock is this far ahead of the app's. */
-const CAMERA_CLOCK_OFFSET_SECONDS = 50_000;
-const RED = [255, 0, 0];
 const BLACK = [0, 0, 0];
 
-/** Installs a stand-in for the native library, with the behaviour of the current platform. */
-function setUp(deviceOverrides = {}) {
+function setUpCamera() {
   const clock = new ManualClock();
-  const lockOrThrow = async () => {
-    if (!IS_IOS) throw new Error('not supported on Android');
-  };
-  const controller = {
-    resetFocus: jest.fn(async () => {}),
-    focusTo: jest.fn(async () => {}),
-    lockCurrentExposure: jest.fn(lockOrThrow),
-    lockCurrentWhiteBalance: jest.fn(lockOrThrow),
-  };
-  const native = { sessions: [], frames: [], pixels: [RED], onFrame: null, isStreaming: true };
-  const addListener = (session, key) => (listener) => {
-    session[key] = listener;
-    return { remove: () => delete session[key] };
-  };
-  const output = { thread: {} };
-  const orientationManager = {
-    currentOrientation: 'up',
-    startOrientationUpdates: jest.fn(),
-    stopOrientationUpdates: jest.fn(),
-  };
-
-  jest.mocked(getDefaultCameraDevice).mockResolvedValue({
-    supportsExposureLocking: IS_IOS,
-    supportsWhiteBalanceLocking: IS_IOS,
-    supportsExposureMetering: true,
-    supportsWhiteBalanceMetering: true,
-    ...deviceOverrides,
-  });
-  jest.mocked(createRuntimeThreadProvider).mockReturnValue({
-    createRuntimeForThread: () => ({
-      setOnFrameCallback: (_, onFrame) => (native.onFrame = onFrame),
-    }),
-  });
-  Object.assign(VisionCamera, {
-    createFrameOutput: () => output,
-    createOrientationManager: () => orientationManager,
-    createNormalizedMeteringPoint: (x, y) => ({ x, y }),
-    async createCameraSession() {
-      if (native.sessions.some(({ connections }) => connections.length > 0)) {
-        throw new Error('output is still attached to another session');
-      }
-      const session = { isRunning: false, connections: [], dispose: jest.fn() };
-      native.sessions.push(session);
-      return Object.assign(session, {
-        configure: async (connections) => (session.connections = connections).map(() => controller),
-        start: async () => void (session.isRunning = true),
-        stop: async () => void (session.isRunning = false),
-        addOnErrorListener: addListener(session, 'onError'),
-        addOnInterruptionStartedListener: addListener(session, 'onInterruption'),
-      });
-    },
-  });
-
-  clock.setInterval(() => {
-    if (!native.isStreaming || !native.sessions.some((session) => session.isRunning)) return;
-    const byteOrder = IS_IOS ? 'bgra' : 'rgba';
-    const { bytes, ...format } = createFrame([native.pixels], { byteOrder, orientation: 'left' });
-    const timestamp = (clock.getSeconds() + CAMERA_CLOCK_OFFSET_SECONDS) * (IS_IOS ? 1 : 1e9);
-    const frame = { ...format, timestamp, getPixelBuffer: () => bytes.buffer, dispose: jest.fn() };
-    native.frames.push(frame);
-    native.onFrame(frame);
-  }, FRAME_SECONDS);
-
+  const fakeCamera = installFakeCamera(clock);
   const adapters = createCameraAdapters(clock);
   const parameters = { region: 100 };
 
@@ -121,17 +53,7 @@ function setUp(deviceOverrides = {}) {
     }
   }
 
-  return {
-    adapters,
-    clock,
-    controller,
-    native,
-    output,
-    orientationManager,
-    parameters,
-    start,
-    advance,
-  };
+  return { ...fakeCamera, adapters, clock, parameters, start, advance };
 }
 
 const getLastValue = ({ batches }) => batches.at(-1).channels.value[0];
@@ -139,13 +61,13 @@ const getTimes = ({ batches }) => batches.flatMap((batch) => batch.times);
 
 describe('measurement', () => {
   it("reads the platform's byte order", async () => {
-    const [input] = await setUp().start([{ cameraMeasure: 'luma' }]);
+    const [input] = await setUpCamera().start([{ cameraMeasure: 'luma' }]);
 
     expect(getLastValue(input)).toBeCloseTo(0.299, 9);
   });
 
   it("converts the platform's timestamps to seconds on the app's clock", async () => {
-    const { start, clock } = setUp();
+    const { start, clock } = setUpCamera();
 
     const [input] = await start();
 
@@ -154,7 +76,7 @@ describe('measurement', () => {
   });
 
   it('reports the clipped fraction', async () => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
     native.pixels = [RED, BLACK];
 
     const [{ batches }] = await start();
@@ -163,7 +85,7 @@ describe('measurement', () => {
   });
 
   it('delivers a row as a frame', async () => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
     native.pixels = [RED, BLACK];
 
     const [{ batches }] = await start([{ cameraMeasure: 'rowLuminance' }]);
@@ -172,7 +94,7 @@ describe('measurement', () => {
   });
 
   it('follows a change of the region without losing a frame', async () => {
-    const { start, advance, native, parameters } = setUp();
+    const { start, advance, native, parameters } = setUpCamera();
     native.pixels = [BLACK, RED, RED, BLACK];
     const [input] = await start([{ cameraMeasure: 'value' }]);
     input.batches.length = 0;
@@ -184,7 +106,7 @@ describe('measurement', () => {
   });
 
   it('skips frames for an input with a lower rate', async () => {
-    const { start, advance } = setUp();
+    const { start, advance } = setUpCamera();
     const [input] = await start([{ rateHz: 5 }], 1.1);
     input.batches.length = 0;
 
@@ -194,7 +116,7 @@ describe('measurement', () => {
   });
 
   it('disposes a frame whose pixels cannot be read', async () => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
     await start();
     const getPixelBuffer = () => {
       throw new Error('frame is invalid');
@@ -206,7 +128,7 @@ describe('measurement', () => {
   });
 
   it('follows the orientation of the interface', async () => {
-    const { start, output, orientationManager } = setUp();
+    const { start, output, orientationManager } = setUpCamera();
     await start();
 
     orientationManager.startOrientationUpdates.mock.lastCall[0]('right');
@@ -217,7 +139,7 @@ describe('measurement', () => {
 
 describe('several inputs', () => {
   it('share one session at the highest rate', async () => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
 
     await start([{ rateHz: 10 }, { rateHz: 60 }]);
 
@@ -226,7 +148,7 @@ describe('several inputs', () => {
   });
 
   it('share one pass over the pixels', async () => {
-    const { start } = setUp();
+    const { start } = setUpCamera();
 
     const inputs = await start([
       { cameraMeasure: 'rowLuminance' },
@@ -237,7 +159,7 @@ describe('several inputs', () => {
   });
 
   it('keep the camera open until the last one stops', async () => {
-    const { start, advance, native } = setUp();
+    const { start, advance, native } = setUpCamera();
     const [first] = await start([{}, {}]);
 
     await first.stop();
@@ -249,7 +171,7 @@ describe('several inputs', () => {
 
 describe('exposure', () => {
   it("is locked, with the white balance, by the platform's method", async () => {
-    const { start, controller } = setUp();
+    const { start, controller } = setUpCamera();
 
     await start();
 
@@ -262,7 +184,7 @@ describe('exposure', () => {
   });
 
   it('is locked before the first sample is delivered', async () => {
-    const [input] = await setUp().start([{}], 0.5);
+    const [input] = await setUpCamera().start([{}], 0.5);
 
     expect(input.batches).toEqual([]);
   });
@@ -272,7 +194,7 @@ describe('exposure', () => {
     ['rejects', () => Promise.reject(new Error('cancelled')), 'automatic'],
     ['never settles', () => new Promise(() => {}), 'automatic'],
   ])('is reported to the preview when the lock %s', async (_, lock, expected) => {
-    const { start, controller, adapters } = setUp();
+    const { start, controller, adapters } = setUpCamera();
     controller.focusTo = controller.lockCurrentExposure = lock;
     const listener = jest.fn();
     adapters.services.subscribeToCameraPreview(listener);
@@ -285,7 +207,7 @@ describe('exposure', () => {
 
 describe('preview', () => {
   it('gets 15 upright thumbnails a second', async () => {
-    const { start, advance, adapters, native } = setUp();
+    const { start, advance, adapters, native } = setUpCamera();
     native.pixels = [RED, BLACK];
     await start();
     const listener = jest.fn();
@@ -297,8 +219,8 @@ describe('preview', () => {
     expect(listener.mock.lastCall[0].thumbnail).toMatchObject({ width: 2, height: 1 });
   });
 
-  it('does not affect the measurement when it comes and goes', async () => {
-    const { start, advance, adapters } = setUp();
+  it('does not affect the measurement when it subscribes and unsubscribes', async () => {
+    const { start, advance, adapters } = setUpCamera();
     const [input] = await start();
     input.batches.length = 0;
 
@@ -311,7 +233,7 @@ describe('preview', () => {
   });
 
   it('is emptied when the camera stops', async () => {
-    const { start, adapters } = setUp();
+    const { start, adapters } = setUpCamera();
     const listener = jest.fn();
     adapters.services.subscribeToCameraPreview(listener);
     const [input] = await start();
@@ -324,7 +246,7 @@ describe('preview', () => {
 
 describe('lifecycle', () => {
   it('releases the session and its listeners on stop', async () => {
-    const { start, advance, native, orientationManager } = setUp();
+    const { start, advance, native, orientationManager } = setUpCamera();
     const [input] = await start();
 
     await input.stop();
@@ -338,7 +260,7 @@ describe('lifecycle', () => {
   });
 
   it('opens again at once after a stop', async () => {
-    const { start } = setUp();
+    const { start } = setUpCamera();
     const [first] = await start();
 
     await first.stop();
@@ -351,7 +273,7 @@ describe('lifecycle', () => {
     ['onInterruption', 'interrupted'],
     ['onError', 'failed'],
   ])('reports %s as the failure "%s"', async (eventName, expected) => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
     const [{ context }] = await start();
 
     native.sessions[0][eventName]();
@@ -360,7 +282,7 @@ describe('lifecycle', () => {
   });
 
   it('rejects and releases the camera when no frame arrives', async () => {
-    const { start, native } = setUp();
+    const { start, native } = setUpCamera();
     native.isStreaming = false;
 
     const [{ starting }] = await start([{}], 5.2);
@@ -370,17 +292,19 @@ describe('lifecycle', () => {
   });
 
   it('is unavailable without a camera', async () => {
-    const { adapters } = setUp();
+    const { adapters } = setUpCamera();
     jest.mocked(getDefaultCameraDevice).mockResolvedValue(undefined);
 
     expect(await adapters.inputs.camera.isAvailable()).toBe(false);
   });
+});
 
+describe('permission', () => {
   it.each([
     ['authorized', true, 0],
     ['not-determined', false, 1],
-  ])('with the permission %s, resolves to %s after %d prompts', async (status, expected, count) => {
-    const { adapters } = setUp();
+  ])('in the state %s, resolves to %s after %d prompts', async (status, expected, count) => {
+    const { adapters } = setUpCamera();
     const requestCameraPermission = jest.fn(async () => false);
     Object.assign(VisionCamera, { cameraPermissionStatus: status, requestCameraPermission });
 

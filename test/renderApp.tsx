@@ -5,7 +5,7 @@ import { FakeFiles } from '@dev/fakes/FakeFiles';
 import { FakeSystem } from '@dev/fakes/FakeSystem';
 import { getSimulatedServices } from '@dev/fakes/getSimulatedServices';
 import { ManualClock } from '@dev/fakes/ManualClock';
-import { createFakeNetworkServices } from '@dev/fakes/network';
+import { FakeNetwork } from '@dev/fakes/network';
 import { createFakeStorageServices } from '@dev/fakes/storage';
 import { findSceneForExperiment } from '@dev/simulation/scenes';
 import { Simulator } from '@dev/simulation/Simulator';
@@ -16,7 +16,7 @@ export async function createTestPhone() {
   const simulator = new Simulator(clock);
   const services = {
     ...getSimulatedServices(simulator),
-    ...createFakeNetworkServices(),
+    network: new FakeNetwork(),
     ...(await createFakeStorageServices()),
     files: new FakeFiles(),
     system: new FakeSystem(),

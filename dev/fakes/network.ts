@@ -64,7 +64,3 @@ export class FakeNetwork implements NetworkService {
     return client;
   }
 }
-
-export function createFakeNetworkServices(): { network: FakeNetwork } {
-  return { network: new FakeNetwork() };
-}

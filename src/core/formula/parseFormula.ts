@@ -9,7 +9,7 @@ import {
 } from './columnFunctions';
 
 export const MAX_FORMULA_LENGTH = 1000;
-export const MAX_FORMULA_DEPTH = 32;
+const MAX_FORMULA_DEPTH = 32;
 
 export type FormulaNode =
   | { type: 'constant'; value: number }

@@ -126,7 +126,7 @@ describe('microphone', () => {
     ['routeChange', { reason: 'OldDeviceUnavailable' }, [['interrupted']]],
     ['routeChange', { reason: 'CategoryChange' }, []],
     ['recorderError', { message: 'ErrorInternal' }, [['failed']]],
-  ])('answers the event %s %j with the failures %j', async (name, event, expected) => {
+  ])('maps the event %s %j to the failures %j', async (name, event, expected) => {
     await startMicrophone();
     emitNativeEvent(name, event);
     expect(context.fail.mock.calls).toEqual(expected);
@@ -155,7 +155,7 @@ describe('microphone permission', () => {
 });
 
 describe('speaker', () => {
-  const ramp = (target) => ({ target, timeConstant: expect.closeTo(0.015, 2) });
+  const matchRamp = (target) => ({ target, timeConstant: expect.closeTo(0.015, 2) });
 
   it('plays without a recording session', async () => {
     await adapters.output.start(TONE, context);
@@ -176,8 +176,8 @@ describe('speaker', () => {
     player.update();
 
     expect(nativeAudio.sources).toHaveLength(1);
-    expect(nativeAudio.sources[0].frequency.targets.at(-1)).toEqual(ramp(500));
-    expect(nativeAudio.sources[0].output.gain.targets.at(-1)).toEqual(ramp(0.6));
+    expect(nativeAudio.sources[0].frequency.targets.at(-1)).toEqual(matchRamp(500));
+    expect(nativeAudio.sources[0].output.gain.targets.at(-1)).toEqual(matchRamp(0.6));
   });
 
   it('cross-fades to a new waveform', async () => {
@@ -186,9 +186,12 @@ describe('speaker', () => {
     player.update();
     const [sine, square] = nativeAudio.sources;
 
-    expect(sine.output.gain.targets.at(-1)).toEqual(ramp(0));
+    expect(sine.output.gain.targets.at(-1)).toEqual(matchRamp(0));
     expect(sine.stopSeconds).toBeGreaterThan(0.1);
-    expect(square).toMatchObject({ type: 'square', output: { gain: { targets: [ramp(0.2)] } } });
+    expect(square).toMatchObject({
+      type: 'square',
+      output: { gain: { targets: [matchRamp(0.2)] } },
+    });
   });
 
   it('loops the same chirp that it delivers for the correlation', async () => {
@@ -205,7 +208,7 @@ describe('speaker', () => {
     const player = await adapters.output.start(TONE, context);
     player.stop();
     await clock.advance(0.1);
-    expect(nativeAudio.sources[0].output.gain.targets.at(-1)).toEqual(ramp(0));
+    expect(nativeAudio.sources[0].output.gain.targets.at(-1)).toEqual(matchRamp(0));
     expect(nativeAudio.calls).toEqual(['activate']);
 
     await clock.advance(0.1);

@@ -48,7 +48,7 @@ const locationModule = createNativeModule('LocationModuleNext', {
   requestForegroundPermissions: denyPermission,
 });
 const { createSensorAdapters } = jest.requireActual('.');
-const isIos = Platform.OS === 'ios';
+const IS_IOS = Platform.OS === 'ios';
 
 async function startInput(kind, rateHz = 0) {
   const clock = new ManualClock();
@@ -64,14 +64,14 @@ async function startInput(kind, rateHz = 0) {
   return { clock, samples, fail, stop };
 }
 
-async function measure(kind, ...events) {
+async function recordEvents(kind, ...events) {
   const { clock, samples } = await startInput(kind);
   events.forEach(native[kind].emit);
   await clock.advance(0.1);
   return samples;
 }
 
-const getAdapters = () => createSensorAdapters(new ManualClock());
+const createAdapters = () => createSensorAdapters(new ManualClock());
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -83,65 +83,70 @@ describe('motion and environment sensors', () => {
   const timestamp = 5000;
 
   it('reports +9.81 m/s² on z for a phone that lies face up', async () => {
-    const [actual] = await measure('accelerometer', { x: 0, y: 0, z: isIos ? -1 : 1, timestamp });
+    const [actual] = await recordEvents('accelerometer', {
+      x: 0,
+      y: 0,
+      z: IS_IOS ? -1 : 1,
+      timestamp,
+    });
 
     expect(actual.z).toBe(9.80665);
   });
 
   it('reports a push to the right as positive linear acceleration in m/s²', async () => {
-    const acceleration = { x: isIos ? -2 : 2, y: 0, z: 0, timestamp };
+    const acceleration = { x: IS_IOS ? -2 : 2, y: 0, z: 0, timestamp };
 
-    expect(await measure('linearAcceleration', { acceleration })).toMatchObject([{ x: 2 }]);
+    expect(await recordEvents('linearAcceleration', { acceleration })).toMatchObject([{ x: 2 }]);
   });
 
   it('ignores a DeviceMotion event without acceleration', async () => {
-    expect(await measure('linearAcceleration', { interval: 16, orientation: 0 })).toEqual([]);
+    expect(await recordEvents('linearAcceleration', { interval: 16, orientation: 0 })).toEqual([]);
   });
 
   it.each(['gyroscope', 'magnetometer'])('keeps the signs and unit of the %s', async (kind) => {
     const expected = { x: 1, y: -2, z: 3 };
 
-    expect(await measure(kind, { ...expected, timestamp })).toMatchObject([expected]);
+    expect(await recordEvents(kind, { ...expected, timestamp })).toMatchObject([expected]);
   });
 
   it('reports an uncalibrated magnetometer as NaN', async () => {
-    const [actual] = await measure('magnetometer', { x: 0, y: 0, z: 0, timestamp });
+    const [actual] = await recordEvents('magnetometer', { x: 0, y: 0, z: 0, timestamp });
 
     expect(actual).toMatchObject({ x: NaN, y: NaN, z: NaN });
   });
 
   it('reports pressure in hPa', async () => {
-    const [actual] = await measure('pressure', { pressure: 1003.6, timestamp });
+    const [actual] = await recordEvents('pressure', { pressure: 1003.6, timestamp });
 
     expect(actual.value).toBe(1003.6);
   });
 
   it('reports proximity in cm', async () => {
-    const [actual] = await measure('proximity', { distanceCentimeters: 5, timestamp });
+    const [actual] = await recordEvents('proximity', { distanceCentimeters: 5, timestamp });
 
     expect(actual.value).toBe(5);
   });
 
   it('has a light sensor on Android only', async () => {
-    expect(await getAdapters().inputs.light.isAvailable()).toBe(!isIos);
+    expect(await createAdapters().inputs.light.isAvailable()).toBe(!IS_IOS);
   });
 
-  if (!isIos) {
+  if (!IS_IOS) {
     it('reports illuminance in lx', async () => {
-      const [actual] = await measure('light', { illuminance: 320, timestamp });
+      const [actual] = await recordEvents('light', { illuminance: 320, timestamp });
 
       expect(actual.value).toBe(320);
     });
   }
 
   it('reports missing hardware', async () => {
-    expect(await getAdapters().inputs.pressure.isAvailable()).toBe(false);
+    expect(await createAdapters().inputs.pressure.isAvailable()).toBe(false);
   });
 
   it('requests 100 Hz on iOS and every event on Android', async () => {
     await startInput('gyroscope', 5);
 
-    expect(native.gyroscope.setUpdateInterval.mock.calls).toEqual([[isIos ? 10 : -1]]);
+    expect(native.gyroscope.setUpdateInterval.mock.calls).toEqual([[IS_IOS ? 10 : -1]]);
   });
 
   it('gives two inputs of one sensor their own rates', async () => {
@@ -164,7 +169,7 @@ describe('motion and environment sensors', () => {
   });
 
   it('asks DeviceMotion for the barometer permission, on iOS only', async () => {
-    expect(await getAdapters().permissions.motion?.request()).toBe(isIos ? false : undefined);
+    expect(await createAdapters().permissions.motion?.request()).toBe(IS_IOS ? false : undefined);
   });
 });
 
@@ -183,7 +188,7 @@ describe('location', () => {
   });
 
   it('maps a fix to its channels and onto the clock', async () => {
-    expect(await measure('location', createFix())).toEqual([
+    expect(await recordEvents('location', createFix())).toEqual([
       {
         time: new ManualClock().getSeconds(),
         latitude: 50.7786,
@@ -197,13 +202,13 @@ describe('location', () => {
   });
 
   it('reports invalid fields as NaN', async () => {
-    const [actual] = await measure('location', createFix({ speed: null, heading: null }));
+    const [actual] = await recordEvents('location', createFix({ speed: null, heading: null }));
 
     expect(actual).toMatchObject({ speed: NaN, heading: NaN });
   });
 
   it('falls back to the ellipsoidal altitude', async () => {
-    const [actual] = await measure('location', createFix({ mslAltitude: null }));
+    const [actual] = await recordEvents('location', createFix({ mslAltitude: null }));
 
     expect(actual.altitude).toBe(219);
   });
@@ -211,7 +216,7 @@ describe('location', () => {
   it('drops a cached first fix', async () => {
     const cachedFix = createFix({ timestamp: createFix().data.timestamp - 60_000, speed: 30 });
 
-    expect(await measure('location', cachedFix, createFix())).toMatchObject([{ speed: 1.4 }]);
+    expect(await recordEvents('location', cachedFix, createFix())).toMatchObject([{ speed: 1.4 }]);
   });
 
   it('uses the airborne profile', async () => {
@@ -223,7 +228,7 @@ describe('location', () => {
   it('selects the platform provider on Android only', async () => {
     await startInput('location');
 
-    const expected = isIos ? [] : [['platform provider']];
+    const expected = IS_IOS ? [] : [['platform provider']];
     expect(locationModule.setLocationProvider.mock.calls).toEqual(expected);
   });
 
@@ -250,12 +255,12 @@ describe('location', () => {
   });
 
   it('reports a denied permission', async () => {
-    expect(await getAdapters().permissions.location.request()).toBe(false);
+    expect(await createAdapters().permissions.location.request()).toBe(false);
   });
 
   it('does not report location services that are off as a denial', async () => {
     locationModule.hasLocationServicesEnabled.mockReturnValue(false);
 
-    expect(await getAdapters().permissions.location.request()).toBe(true);
+    expect(await createAdapters().permissions.location.request()).toBe(true);
   });
 });

@@ -35,7 +35,7 @@ function decodeColor([red, green, blue]: Color): Color {
   return [decode(red), decode(green), decode(blue)];
 }
 
-function showCard(color: Color, isShown: (seconds: number) => boolean): Layer {
+function createCardLayer(color: Color, isShown: (seconds: number) => boolean): Layer {
   return {
     getColor: drawCardOnTable(decodeColor(color)),
     getWeight: (seconds) => (isShown(seconds) ? 1 : 0),
@@ -65,7 +65,7 @@ export const colorCards: Scene = {
   signals: {
     camera: sampleCamera(
       CARD_COLORS.map((color, index) =>
-        showCard(color, (t) => Math.floor(t / CARD_SECONDS) % CARD_COLORS.length === index),
+        createCardLayer(color, (t) => Math.floor(t / CARD_SECONDS) % CARD_COLORS.length === index),
       ),
       'bgra',
     ),
@@ -79,8 +79,8 @@ export const turntable: Scene = {
   signals: {
     camera: sampleCamera(
       [
-        showCard(CARD_COLORS[3], isRedSectorInView),
-        showCard(CARD_COLORS[1], (seconds) => !isRedSectorInView(seconds)),
+        createCardLayer(CARD_COLORS[3], isRedSectorInView),
+        createCardLayer(CARD_COLORS[1], (seconds) => !isRedSectorInView(seconds)),
       ],
       'rgba',
     ),

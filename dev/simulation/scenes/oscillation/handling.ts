@@ -35,12 +35,16 @@ export function applyHandling(
   return (seconds) => {
     const free = getFreeMotion(Math.max(0, seconds - releaseSeconds));
     const caughtSeconds = Math.max(0, seconds - catchSeconds);
-    const freedom =
+    const freeMotionWeight =
       seconds < releaseSeconds ? 0 : Math.exp(-caughtSeconds / CATCH_DURATION_SECONDS);
-    if (freedom === 1) return rotateVector(free, orientation);
-    const mix = (key: keyof Vector): number =>
-      freedom * free[key] + (1 - freedom) * (rest[key] + handAmplitude * handMotions[key](seconds));
-    return rotateVector({ x: mix('x'), y: mix('y'), z: mix('z') }, orientation);
+    if (freeMotionWeight === 1) return rotateVector(free, orientation);
+    const mixComponent = (key: keyof Vector): number =>
+      freeMotionWeight * free[key] +
+      (1 - freeMotionWeight) * (rest[key] + handAmplitude * handMotions[key](seconds));
+    return rotateVector(
+      { x: mixComponent('x'), y: mixComponent('y'), z: mixComponent('z') },
+      orientation,
+    );
   };
 }
 

@@ -53,11 +53,11 @@ export function simulatePendulum(options: PendulumOptions): Scene['signals'] {
 
 /** Draws a classroom pendulum: 0.25 to 1.5 m, 5° to 30°, with the phone in any orientation. */
 export function drawPendulumOptions(random: Random): PendulumOptions {
-  const drawAngle = (): number => random.getUniform(0, 2 * Math.PI);
+  const getRandomAngle = (): number => random.getUniform(0, 2 * Math.PI);
   return {
     lengthMeters: random.getUniform(0.25, 1.5),
     amplitudeDegrees: random.getUniform(5, 30),
-    orientation: [drawAngle(), drawAngle(), drawAngle()],
+    orientation: [getRandomAngle(), getRandomAngle(), getRandomAngle()],
   };
 }
 

@@ -26,7 +26,7 @@ export const sungVowel: Scene = {
   experimentIds: ['microphone'],
   signals: {
     microphone: recordRoom({
-      sources: [swell(createTone(220, [0.2, 0.12, 0.1, 0.05, 0.02]))],
+      sources: [applySwell(createTone(220, [0.2, 0.12, 0.1, 0.05, 0.02]))],
       noise: 0.002,
     }),
   },
@@ -67,11 +67,13 @@ export const swellingHum: Scene = {
   id: 'swelling-hum',
   title: 'A hum that swells and fades',
   experimentIds: ['sound-level'],
-  signals: { microphone: recordRoom({ sources: [swell(createTone(300, [0.1]))], noise: 0.001 }) },
+  signals: {
+    microphone: recordRoom({ sources: [applySwell(createTone(300, [0.1]))], noise: 0.001 }),
+  },
 };
 
 /** Multiplies by 0.55 − 0.45·cos(2π·t / 6 s). */
-function swell(source: SoundSource): SoundSource {
+function applySwell(source: SoundSource): SoundSource {
   return (seconds) => (0.55 - 0.45 * Math.cos((2 * Math.PI * seconds) / 6)) * source(seconds);
 }
 

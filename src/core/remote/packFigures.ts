@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 import { ROW_COUNT } from '../audio/spectrogram/computeColumn';
 import type { SpectrogramData } from '../audio/spectrogram/SpectrogramModel';
 import type { Axis } from '../display/graph/axis';
+import type { Points } from '../display/graph/decimateTrace';
 import type { GraphData, GraphSeries } from '../display/graph/GraphModel';
 
 /**
@@ -14,7 +15,7 @@ interface PackedValues {
 }
 
 export interface PackedGraph extends Omit<GraphData, 'series' | 'levels'> {
-  series: (Omit<GraphSeries, 'x' | 'y'> & { x: PackedValues; y: PackedValues })[];
+  series: (Omit<GraphSeries, keyof Points> & { x: PackedValues; y: PackedValues })[];
   levels: (number | null)[];
 }
 
@@ -26,7 +27,7 @@ export interface PackedSpectrogram extends Omit<SpectrogramData, 'columns'> {
 }
 
 export function packGraph(data: GraphData): PackedGraph {
-  const series = data.series.map(({ x, y, ...style }) => ({
+  const series = data.series.map(({ x, y, settled, ...style }) => ({
     ...style,
     x: packValues(x, data.xAxis),
     y: packValues(y, data.yAxis),

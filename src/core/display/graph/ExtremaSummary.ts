@@ -2,6 +2,7 @@ import { Series } from '../../buffers/Series';
 
 /** Blocks shorter than 2^BASE_LEVEL values are scanned, which keeps a summary at 1 byte a value. */
 const BASE_LEVEL = 5;
+const BASE_BLOCK_LENGTH = 2 ** BASE_LEVEL;
 
 /**
  * For each aligned block of 2^level values, the absolute indices of its smallest and largest value.
@@ -26,7 +27,7 @@ export function getExtremaSummary(series: Series, endIndex = series.endIndex): E
 class ExtremaSummary {
   private levels: SummaryLevel[] = [];
   private generation = -1;
-  /** The result of the last `scan` or `combineCandidates`; fields avoid an allocation per block. */
+  /** The result of the last `scan` or `findExtremes`; fields avoid an allocation per block. */
   private minIndex = 0;
   private maxIndex = 0;
 
@@ -37,17 +38,20 @@ class ExtremaSummary {
     if (this.generation !== series.generation) this.levels = [];
     this.generation = series.generation;
 
-    for (let level = BASE_LEVEL; 2 ** level <= endIndex - series.startIndex; level++) {
-      const firstBlock = Math.ceil(series.startIndex / 2 ** level);
+    for (let level = BASE_LEVEL; ; level++) {
+      const blockLength = 2 ** level;
+      const firstBlock = Math.ceil(series.startIndex / blockLength);
+      const startBlock = Math.max(firstBlock, this.levels[level]?.minIndices.endIndex ?? 0);
+      const blockCount = Math.floor(endIndex / blockLength) - startBlock;
+      // A block is completed together with its second half, so no higher level has a new one.
+      if (blockCount <= 0) return;
+
       this.levels[level] ??= { minIndices: new Series(), maxIndices: new Series() };
       const { minIndices, maxIndices } = this.levels[level];
       for (const indices of [minIndices, maxIndices]) {
         if (indices.endIndex < firstBlock) indices.reset(firstBlock);
         indices.release(firstBlock);
       }
-      const startBlock = minIndices.endIndex;
-      const blockCount = Math.floor(endIndex / 2 ** level) - startBlock;
-      if (blockCount <= 0) continue;
       this.fillLevel(
         level,
         startBlock,
@@ -84,7 +88,7 @@ class ExtremaSummary {
         continue;
       }
       if (level <= BASE_LEVEL) this.scan(blockStart, blockEnd);
-      else this.combineCandidates(blockStart, blockEnd, level - 1);
+      else this.findExtremes(blockStart, blockEnd);
       indices.push(Math.min(this.minIndex, this.maxIndex), Math.max(this.minIndex, this.maxIndex));
       blockStart = blockEnd;
     }
@@ -98,9 +102,9 @@ class ExtremaSummary {
   ): void {
     const count = minIndices.length;
     if (level === BASE_LEVEL) {
-      const blockLength = 2 ** level;
       for (let i = 0; i < count; i++) {
-        this.scan((startBlock + i) * blockLength, (startBlock + i + 1) * blockLength);
+        const startIndex = (startBlock + i) * BASE_BLOCK_LENGTH;
+        this.scan(startIndex, startIndex + BASE_BLOCK_LENGTH);
         minIndices[i] = this.minIndex;
         maxIndices[i] = this.maxIndex;
       }
@@ -121,17 +125,32 @@ class ExtremaSummary {
     }
   }
 
-  /** Finds the extremes of a partial block from the summaries of `level` and below. */
-  private combineCandidates(startIndex: number, endIndex: number, level: number): void {
-    const candidates: number[] = [];
-    this.collectIndices(startIndex, endIndex, level, candidates);
-    this.minIndex = this.maxIndex = candidates[0];
-    for (let i = 1; i < candidates.length; i++) {
-      const value = this.series.get(candidates[i]);
-      if (Number.isNaN(value)) continue;
-      if (!(value >= this.series.get(this.minIndex))) this.minIndex = candidates[i];
-      if (!(value <= this.series.get(this.maxIndex))) this.maxIndex = candidates[i];
+  /** Finds the extremes of any range, from the largest aligned blocks that fit into it. */
+  private findExtremes(startIndex: number, endIndex: number): void {
+    const { storage, storageOffset } = this.series;
+    let minIndex = startIndex;
+    let maxIndex = startIndex;
+    let index = startIndex;
+    while (index < endIndex) {
+      const level = getLargestLevel(index, endIndex - index);
+      if (level < BASE_LEVEL) {
+        const nextBlockStart = index - (index % BASE_BLOCK_LENGTH) + BASE_BLOCK_LENGTH;
+        this.scan(index, Math.min(endIndex, nextBlockStart));
+        index = nextBlockStart;
+      } else {
+        const blockLength = 1 << level;
+        this.minIndex = this.levels[level].minIndices.get(index / blockLength);
+        this.maxIndex = this.levels[level].maxIndices.get(index / blockLength);
+        index += blockLength;
+      }
+      const min = storage[this.minIndex - storageOffset];
+      const max = storage[this.maxIndex - storageOffset];
+      const hasValues = min <= max;
+      if (hasValues && !(min >= storage[minIndex - storageOffset])) minIndex = this.minIndex;
+      if (hasValues && !(max <= storage[maxIndex - storageOffset])) maxIndex = this.maxIndex;
     }
+    this.minIndex = minIndex;
+    this.maxIndex = maxIndex;
   }
 
   private scan(startIndex: number, endIndex: number): void {
@@ -154,4 +173,10 @@ class ExtremaSummary {
     this.minIndex = minPosition + storageOffset;
     this.maxIndex = maxPosition + storageOffset;
   }
+}
+
+/** Returns the level of the largest aligned block that starts at `index` and fits `maxLength`. */
+function getLargestLevel(index: number, maxLength: number): number {
+  const lowestSetBit = (index & -index) >>> 0 || Infinity;
+  return 31 - Math.clz32(Math.min(lowestSetBit, maxLength));
 }

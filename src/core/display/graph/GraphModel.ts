@@ -6,6 +6,7 @@ import type { DataOrigin } from '../getEmptyHint';
 import { getBoundValues, getElementUnit } from '../readouts';
 import { type Axis, fitDomain, getExtent } from './axis';
 import { decimateTrace, type Points, type Range } from './decimateTrace';
+import { getSeriesExtent } from './getSeriesExtent';
 import { getTraces, splitGraphBindings, type Trace } from './traces';
 
 const EMPTY_TIME_DOMAIN: Range = [0, 10];
@@ -47,6 +48,7 @@ export interface Viewport {
 export class GraphModel {
   private xDomain: Range | null = null;
   private yDomain: Range | null = null;
+  private series: readonly GraphSeries[] = [];
 
   constructor(private readonly element: ViewElement) {}
 
@@ -63,8 +65,9 @@ export class GraphModel {
     const series = traces.map((trace, index) => ({
       name: trace.name,
       colorIndex: (element.colorIndex ?? 0) + index,
-      ...decimateTrace(trace, { columnCount, xRange, isLogX }),
+      ...decimateTrace(trace, { columnCount, xRange, isLogX }, this.series[index]),
     }));
+    this.series = series;
 
     if (isTimeAxis && element.graphStyle === 'steps') {
       for (const points of series) holdLastValue(points, run.durationSeconds);
@@ -72,14 +75,13 @@ export class GraphModel {
 
     const levels = getBoundValues(element.levelBindings, run);
     const [slope = NaN, intercept = 0] = getBoundValues(element.lineBindings, run);
-    const xLists = series.map(({ x }) => x);
-    const yLists = series.map(({ y }) => y);
-    const yExtent = getExtent(yLists, isLogY);
+    const xExtent = getSeriesExtent(series, 'x', isLogX);
+    const yExtent = getSeriesExtent(series, 'y', isLogY);
     const yRange = viewport.yDomain ?? toRange(element.min, element.max);
     const levelExtent = yExtent && getExtent([yExtent, levels], isLogY);
 
     const isScatterPlot = !isTimeAxis && (!traces[0].isSorted || element.graphStyle === 'points');
-    this.xDomain = chooseDomain(xRange, isLogX, getExtent(xLists, isLogX), (extent) =>
+    this.xDomain = chooseDomain(xRange, isLogX, xExtent, (extent) =>
       isScatterPlot
         ? fitDomain(extent, this.xDomain, isLogX)
         : fitSortedDomain(extent, isTimeAxis && !isLogX),

@@ -30,19 +30,20 @@ function formatRows(
   endIndex: number,
   delimiter: string,
 ): string {
-  const columnCount = columns.length;
-  const cells: (number | '')[] = columns.map(() => '');
-  const rows: string[] = [];
+  const lastColumnIndex = columns.length - 1;
+  // Readers skip blank lines, which would shift the rows of a single column.
+  const emptyCell = lastColumnIndex === 0 ? '""' : '';
+  let text = '';
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
-    for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+    for (let columnIndex = 0; columnIndex <= lastColumnIndex; columnIndex++) {
       const { values, firstRowIndex } = columns[columnIndex];
       const value = values[rowIndex - firstRowIndex];
-      cells[columnIndex] = value > -Infinity && value < Infinity ? value : '';
+      // The difference is NaN unless the value is finite, and costs less than `Number.isFinite`.
+      text += value - value === 0 ? value : emptyCell;
+      text += columnIndex < lastColumnIndex ? delimiter : LINE_END;
     }
-    // Readers skip blank lines, which would shift the rows of a single column.
-    rows.push(cells.join(delimiter) || '""');
   }
-  return rows.join(LINE_END) + LINE_END;
+  return text;
 }
 
 /** Keeps `header` on one line, in one field, and from being evaluated as a formula. */

@@ -6,9 +6,16 @@ const FIRST_DATA_ROW_NUMBER = 2;
 const MAX_CELL_BYTE_COUNT = 64;
 
 const CELL_END = '</v></c>';
-const ROW_START = strToU8('<row r="');
-const ROW_END = strToU8(`${CELL_END}</row>`);
-const EMPTY_ROW_END = strToU8('"/>');
+const ROW_START = encodeMarkup('<row r="');
+const ROW_END = encodeMarkup(`${CELL_END}</row>`);
+const EMPTY_ROW_END = encodeMarkup('"/>');
+const VALUE_START = '"><v>';
+
+/** Holds the length, because a typed array's `length` costs a native call in Hermes. */
+interface Markup {
+  bytes: Uint8Array;
+  length: number;
+}
 
 /** Returns A to Z, then AA, AB, … */
 export function getColumnName(columnIndex: number): string {
@@ -28,39 +35,51 @@ export function encodeWorksheetRows(
   const columnCount = columns.length;
   const cellStarts = columns.map((_, columnIndex) => `<c r="${getColumnName(columnIndex)}`);
   // Each copy is a native call, so the end of the preceding tag is copied with a cell's start.
-  const firstCellStarts = cellStarts.map((cellStart) => strToU8(`">${cellStart}`));
-  const nextCellStarts = cellStarts.map((cellStart) => strToU8(CELL_END + cellStart));
+  const firstCellStarts = cellStarts.map((cellStart) => encodeMarkup(`">${cellStart}`));
+  const nextCellStarts = cellStarts.map((cellStart) => encodeMarkup(CELL_END + cellStart));
   const bytes = new Uint8Array((endIndex - startIndex) * (columnCount + 1) * MAX_CELL_BYTE_COUNT);
-  const valueStartBytes = new Uint8Array(MAX_CELL_BYTE_COUNT);
   let offset = 0;
+  /** The row number and `VALUE_START`. Its digits are overwritten for each row. */
+  let valueStart = encodeMarkup('');
 
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
-    const rowNumber = String(rowIndex + FIRST_DATA_ROW_NUMBER);
-    const valueStart = valueStartBytes.subarray(
-      0,
-      writeAscii(valueStartBytes, 0, `${rowNumber}"><v>`),
-    );
-    let isEmpty = true;
-    offset = writeBytes(bytes, offset, ROW_START);
+    const rowNumber = `${rowIndex + FIRST_DATA_ROW_NUMBER}`;
+    if (valueStart.length === rowNumber.length + VALUE_START.length) {
+      writeAscii(valueStart.bytes, 0, rowNumber);
+    } else {
+      valueStart = encodeMarkup(rowNumber + VALUE_START);
+    }
+    offset = writeMarkup(bytes, offset, ROW_START);
     offset = writeAscii(bytes, offset, rowNumber);
+
+    let isEmpty = true;
     for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
       const { values, firstRowIndex } = columns[columnIndex];
       const value = values[rowIndex - firstRowIndex];
-      if (!(value > -Infinity && value < Infinity)) continue;
-      offset = writeBytes(bytes, offset, (isEmpty ? firstCellStarts : nextCellStarts)[columnIndex]);
-      offset = writeBytes(bytes, offset, valueStart);
-      offset = writeAscii(bytes, offset, String(value));
+      // The difference is NaN unless the value is finite, and costs less than `Number.isFinite`.
+      if (value - value !== 0) continue;
+      offset = writeMarkup(
+        bytes,
+        offset,
+        (isEmpty ? firstCellStarts : nextCellStarts)[columnIndex],
+      );
+      offset = writeMarkup(bytes, offset, valueStart);
+      offset = writeAscii(bytes, offset, `${value}`);
       isEmpty = false;
     }
-    offset = writeBytes(bytes, offset, isEmpty ? EMPTY_ROW_END : ROW_END);
+    offset = writeMarkup(bytes, offset, isEmpty ? EMPTY_ROW_END : ROW_END);
   }
   return bytes.subarray(0, offset);
 }
 
-/** Returns the offset after `source`. */
-function writeBytes(target: Uint8Array, offset: number, source: Uint8Array): number {
-  target.set(source, offset);
-  return offset + source.length;
+function encodeMarkup(asciiText: string): Markup {
+  return { bytes: strToU8(asciiText), length: asciiText.length };
+}
+
+/** Returns the offset after `markup`. */
+function writeMarkup(target: Uint8Array, offset: number, markup: Markup): number {
+  target.set(markup.bytes, offset);
+  return offset + markup.length;
 }
 
 /** Returns the offset after `text`. */

@@ -1,10 +1,12 @@
+import { elementSchema, type ViewElement } from '@/core/experiment/elementSchema';
 import { type Experiment, experimentSchema, type ExperimentSource } from '@/core/experiment/schema';
 import { parseFormula } from '@/core/formula/parseFormula';
 
 export const CATEGORIES = ['Raw sensors', 'Mechanics', 'Acoustics', 'Light', 'Location'] as const;
 
-type ViewSource = ExperimentSource['views'][number];
-export type ElementSource = Omit<ViewSource['elements'][number], 'id'>;
+const ELEMENT_DEFAULTS = elementSchema.parse({ id: 'element', type: 'info' });
+
+export type ElementSource = Pick<ViewElement, 'type'> & Partial<Omit<ViewElement, 'id'>>;
 export type StepSource = Omit<NonNullable<ExperimentSource['steps']>[number], 'id'>;
 export type BufferSource = ExperimentSource['buffers'][number];
 
@@ -16,21 +18,29 @@ export interface BuiltInSource extends Omit<ExperimentSource, 'steps' | 'views'>
   views: { title: string; elements: ElementSource[] }[];
 }
 
-/** Numbers the steps, views and elements, and fills in the defaults of the experiment file. */
+/**
+ * Numbers the steps, views and elements, and fills in the defaults of the experiment file. The
+ * elements bypass the schema, which would be most of the start-up work; a test validates them.
+ */
 export function defineExperiment({ steps = [], views, ...source }: BuiltInSource): Experiment {
-  return experimentSchema.parse({
+  const experiment = experimentSchema.parse({
     ...source,
     builtIn: true,
     steps: steps.map((step, index) => ({ id: `step${index + 1}`, ...step })),
+    views: [],
+  });
+  return {
+    ...experiment,
     views: views.map(({ title, elements }, viewIndex) => ({
       id: `view${viewIndex + 1}`,
       title,
       elements: elements.map((element, index) => ({
-        id: `element${viewIndex + 1}-${index + 1}`,
+        ...ELEMENT_DEFAULTS,
         ...element,
+        id: `element${viewIndex + 1}-${index + 1}`,
       })),
     })),
-  });
+  };
 }
 
 /** The first stream or array in `expression` sets the step's clock. */

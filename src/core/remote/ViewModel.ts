@@ -4,6 +4,7 @@ import { getElementVersion } from '../display/getElementVersion';
 import type { Range } from '../display/graph/decimateTrace';
 import { GraphModel } from '../display/graph/GraphModel';
 import {
+  describeKeptPoints,
   getBoundValues,
   getReadout,
   getStatus,
@@ -104,6 +105,10 @@ export class ViewModel {
       case 'dial':
         return { type: 'drawing', drawing: drawElement(element, run) };
       case 'button':
+        return {
+          type: 'status',
+          status: { text: describeKeptPoints(element, run), detail: '', tone: 'good' },
+        };
       case 'camera':
         return { type: 'none' };
     }

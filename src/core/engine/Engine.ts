@@ -1,6 +1,9 @@
 import { type DataBuffer, isTimedBuffer, type TimedBuffer } from '../buffers/DataBuffer';
 import { getBuffer, type InputStatistics, type RunData } from '../buffers/RunData';
+import type { Series } from '../buffers/Series';
 import { StaticBuffer } from '../buffers/StaticBuffer';
+import { getExtremaSummary } from '../display/graph/ExtremaSummary';
+import { listPlottedSeries } from '../display/graph/plottedSeries';
 import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
 import { AUDIO_OUTPUT_ID } from '../experiment/plan';
 import { getWrittenBufferIds, planExperiment } from '../experiment/planExperiment';
@@ -26,6 +29,7 @@ export class Engine implements RunData {
   pauseTimes: number[] = [];
   private readonly timedBuffers: TimedBuffer[];
   private readonly staticBuffers: StaticBuffer[];
+  private readonly plottedSeries: Series[];
   private readonly writtenBufferIds: Set<string>;
   private readonly writers = new Map<string, InputWriter>();
   private readonly steps: Steps;
@@ -42,6 +46,7 @@ export class Engine implements RunData {
     this.buffers = createBuffers(experiment, plan);
     this.timedBuffers = [...this.buffers.values()].filter(isTimedBuffer);
     this.staticBuffers = [...this.buffers.values()].filter((b) => b instanceof StaticBuffer);
+    this.plottedSeries = listPlottedSeries(this);
     this.writtenBufferIds = getWrittenBufferIds(experiment);
     for (const { id, kind, outputs } of experiment.inputs) {
       this.addWriter(id, outputs, INPUT_KIND_DESCRIPTORS[kind].isSparse);
@@ -105,6 +110,8 @@ export class Engine implements RunData {
       step.analyzeSlice({ watermarks, pauseTimes, durationSeconds }),
     );
     releaseExpiredValues(this.timedBuffers, this.steps.timedSteps);
+    // A graph that is shown late, or after a recomputation, would summarise the run in one task.
+    for (const series of this.plottedSeries) getExtremaSummary(series);
     return pendingFlags.includes(true);
   }
 

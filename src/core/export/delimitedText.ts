@@ -5,7 +5,7 @@ export type DecimalSeparator = '.' | ',';
 /** Without it, Excel reads "m/s²" in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_END = '\r\n';
-const BATCH_CELL_COUNT = 16_384;
+const BATCH_CELL_COUNT = 4096;
 
 /** Yields a CSV or TSV file in pieces. With a decimal comma, CSV uses semicolons. */
 export function* formatDelimitedText(

@@ -2,6 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { runInSlices } from '@/core/common/slices';
+import { summarizeRun } from '@/core/display/graph/plottedSeries';
+import { useServices } from '@/services/ServicesContext';
 import type { StoredRun } from '@/storage/runs/readRun';
 import { EmptyState } from '@/ui/EmptyState';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -24,18 +27,21 @@ export function SavedRunScreen(): ReactElement {
 
 function SavedRunLoader({ runId }: { runId: number }): ReactElement {
   const store = useRunStore();
+  const { clock } = useServices();
   const [state, setState] = useState<LoadState>({ status: 'loading', fraction: 0 });
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
     const onProgress = (fraction: number): void => setState({ status: 'loading', fraction });
-    store.openRun(runId, { signal, onProgress }).then(
-      (storedRun) => setState(storedRun ? { status: 'loaded', storedRun } : { status: 'missing' }),
-      () => signal.aborted || setState({ status: 'failed' }),
-    );
+    async function loadRun(): Promise<void> {
+      const storedRun = await store.openRun(runId, { signal, onProgress });
+      if (storedRun) await runInSlices(summarizeRun(storedRun.run), clock, signal);
+      setState(storedRun ? { status: 'loaded', storedRun } : { status: 'missing' });
+    }
+    loadRun().catch(() => signal.aborted || setState({ status: 'failed' }));
     return () => controller.abort();
-  }, [store, runId]);
+  }, [store, clock, runId]);
 
   if (state.status === 'loaded') return <SavedRunView storedRun={state.storedRun} />;
   if (state.status === 'missing') return <NotFoundScreen />;

@@ -29,3 +29,15 @@ test("measures g from a classmate's file whose sensor has to be named", async ({
   await expect(page).toHaveURL(/\/run\/\d+$/);
   await expect(page.getByText(/^9\.81/).last()).toBeVisible();
 });
+
+test('a double tap on Import does not cancel the import', async ({ page }) => {
+  const header = 'Time (s),Gyroscope x (rad/s),y (rad/s),z (rad/s)';
+  await openApp(page);
+  await pickRecording(page, 'Swing.csv', createSwingCsv(header, 1.4));
+  await press(page, 'Choose experiment');
+  await press(page, /^Pendulum,/);
+
+  await page.getByRole('button', { name: 'Import', exact: true }).dblclick();
+
+  await expect(page).toHaveURL(/\/run\/\d+$/);
+});

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { ErrorText } from '@/ui/ErrorText';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { TextButton } from '@/ui/TextButton';
+import { ProgressFooter } from '@/ui/ProgressFooter';
 import { formatQuantity } from './ColumnChecklist';
 import type { ExportFailure, ExportState } from './useExport';
 
@@ -24,22 +22,18 @@ export function ExportFooter({
   onExport,
   onCancel,
 }: ExportFooterProps): ReactElement {
-  if (state.status === 'writing') {
-    return (
-      <>
-        <ProgressBar label="Writing the file" fraction={state.percent / 100} />
-        <TextButton variant="secondary" label="Cancel" onPress={onCancel} />
-      </>
-    );
-  }
   return (
-    <>
-      {state.status === 'failed' && <ErrorText>{FAILURE_MESSAGES[state.failure]}</ErrorText>}
-      <TextButton
-        label={rowCount > 0 ? `Export ${formatQuantity(rowCount, 'row')}` : 'Select a column'}
-        disabled={rowCount === 0 || state.status === 'sharing'}
-        onPress={onExport}
-      />
-    </>
+    <ProgressFooter
+      startLabel={rowCount > 0 ? `Export ${formatQuantity(rowCount, 'row')}` : 'Select a column'}
+      disabled={rowCount === 0 || state.status === 'sharing'}
+      progress={
+        state.status === 'writing'
+          ? { label: 'Writing the file', fraction: state.percent / 100 }
+          : null
+      }
+      errorMessage={state.status === 'failed' ? FAILURE_MESSAGES[state.failure] : null}
+      onStart={onExport}
+      onCancel={onCancel}
+    />
   );
 }

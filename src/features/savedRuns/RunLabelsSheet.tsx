@@ -7,10 +7,8 @@ import {
 } from '@/storage/runs/runSummary';
 import type { TaskOptions } from '@/storage/runs/TaskOptions';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { ErrorText } from '@/ui/ErrorText';
-import { ProgressBar } from '@/ui/ProgressBar';
+import { ProgressFooter } from '@/ui/ProgressFooter';
 import { Sheet } from '@/ui/Sheet';
-import { TextButton } from '@/ui/TextButton';
 import { TextField } from '@/ui/TextField';
 
 interface RunLabelsSheetProps {
@@ -59,18 +57,15 @@ export function RunLabelsSheet(props: RunLabelsSheetProps): ReactElement {
     else onClose();
   }
 
-  const footer =
-    progress === null ? (
-      <>
-        {writeError && <ErrorText>{writeError}</ErrorText>}
-        <TextButton label={submitLabel} onPress={() => void submitLabels()} />
-      </>
-    ) : (
-      <>
-        <ProgressBar label="Saving" fraction={progress} />
-        <TextButton label="Cancel" variant="secondary" onPress={requestClose} />
-      </>
-    );
+  const footer = (
+    <ProgressFooter
+      startLabel={submitLabel}
+      progress={progress === null ? null : { label: 'Saving', fraction: progress }}
+      errorMessage={writeError}
+      onStart={() => void submitLabels()}
+      onCancel={requestClose}
+    />
+  );
   return (
     <Sheet title={title} onClose={requestClose} footer={footer}>
       <TextField

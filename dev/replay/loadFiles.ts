@@ -6,6 +6,7 @@ import { extractSeries } from '@/core/recordings/extractSeries';
 import { sliceSeries } from '@/core/recordings/feedEngine';
 import { describeLimitations } from '@/core/recordings/listFittingExperiments';
 import { type InputFeeds, requireFeeds } from '@/core/recordings/matchInputs';
+import { readControlValues } from '@/core/recordings/readControlValues';
 import { readRecording } from '@/core/recordings/readRecording';
 import { MAX_RECORDING_BYTES, RECORDING_REFUSALS } from '@/core/recordings/refusals';
 import { runToCompletion } from '@/core/recordings/runToCompletion';
@@ -18,6 +19,8 @@ import { CommandError, type TimeRange } from './parseArguments';
 export interface LoadedRecording {
   feeds: InputFeeds;
   pauseTimes: number[];
+  /** The control values that the file holds, if this app exported it. */
+  controlValues: [bufferId: string, value: number][];
   /** What the import screen would point out. */
   warnings: string[];
 }
@@ -53,6 +56,7 @@ export function loadRecording(
   return {
     feeds: range ? cropFeeds(feeds, range, mapped.originSeconds) : feeds,
     pauseTimes: mapped.pauseTimes,
+    controlValues: readControlValues(recording, experiment),
     warnings: [...new Set([...notes, ...describeLimitations(experiment, feeds), ...rowWarnings])],
   };
 }

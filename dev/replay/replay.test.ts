@@ -44,6 +44,20 @@ const experimentJson = JSON.stringify({
 });
 const experimentPath = createFile('scaled.json', experimentJson);
 
+describe('an export that holds a control value', () => {
+  const exportText = 'Time (s),Rotation rate x (rad/s),Length L (m)\n0,1,0.412\n0.01,2,';
+  const exportPath = createFile('pendulum.csv', exportText);
+
+  it('sets the control', async () => {
+    expect((await replayToJson('pendulum', exportPath)).lengthMeters).toBe(0.412);
+  });
+
+  it('is overridden by --set', async () => {
+    const actual = await replayToJson('pendulum', exportPath, '--set', 'lengthMeters=0.8');
+    expect(actual.lengthMeters).toBe(0.8);
+  });
+});
+
 it('lists the built-in ids', async () => {
   expect(await replayToJson('--list')).toContain('gyroscope');
 });

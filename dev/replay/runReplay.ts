@@ -35,9 +35,11 @@ async function replayFiles(
   options: ReplayOptions,
   output: Pick<Console, 'log' | 'error'>,
 ): Promise<void> {
-  const { recordingPaths, range, controlValues, exportTarget, port } = options;
+  const { recordingPaths, range, exportTarget, port } = options;
   const experiment = loadExperiment(options.experimentReference);
-  const { feeds, pauseTimes, warnings } = loadRecording(recordingPaths, experiment, range);
+  const recording = loadRecording(recordingPaths, experiment, range);
+  const { feeds, pauseTimes, warnings } = recording;
+  const controlValues = [...recording.controlValues, ...options.controlValues];
 
   if (port === undefined) {
     const engine = new Engine(experiment);

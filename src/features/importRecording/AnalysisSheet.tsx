@@ -5,14 +5,14 @@ import { Engine } from '@/core/engine/Engine';
 import { isControlType } from '@/core/experiment/elementSchema';
 import type { Experiment, ViewDefinition } from '@/core/experiment/schema';
 import type { ExperimentFit } from '@/core/recordings/listFittingExperiments';
+import { readControlValues } from '@/core/recordings/readControlValues';
+import type { Recording } from '@/core/recordings/types';
 import { EngineController } from '@/core/session/EngineController';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
-import { ErrorText } from '@/ui/ErrorText';
-import { ProgressBar } from '@/ui/ProgressBar';
+import { ProgressFooter } from '@/ui/ProgressFooter';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { TextButton } from '@/ui/TextButton';
 import { SPACING } from '@/ui/theme';
 import { ViewBlocks } from '../views/ViewBlocks';
 import { useRecordingImport } from './useRecordingImport';
@@ -20,39 +20,37 @@ import { useRecordingImport } from './useRecordingImport';
 interface AnalysisSheetProps {
   fit: ExperimentFit;
   fileName: string;
+  recording: Recording;
   pauseTimes: readonly number[];
   onClose(): void;
 }
 
 /** Asks for the values that a recording lacks, such as a pendulum's length, and imports it. */
 export function AnalysisSheet(props: AnalysisSheetProps): ReactElement {
-  const { fit, fileName, pauseTimes, onClose } = props;
+  const { fit, fileName, recording, pauseTimes, onClose } = props;
   const { experiment, feeds, limitations } = fit;
   const { clock } = useServices();
-  const [controls] = useState(() => new EngineController(new Engine(experiment), clock));
+  const [controls] = useState(
+    () => new EngineController(createEngine(experiment, recording), clock),
+  );
   const [controlsView] = useState(() => createControlsView(experiment));
   const { progress, errorMessage, start, cancel } = useRecordingImport();
   const hasControls = controlsView.elements.length > 0;
 
-  const footer = progress ? (
-    <>
-      <ProgressBar {...progress} />
-      <TextButton label="Cancel" variant="secondary" onPress={cancel} />
-    </>
-  ) : (
-    <>
-      {errorMessage && <ErrorText>{errorMessage}</ErrorText>}
-      <TextButton
-        label="Import"
-        onPress={() => void start({ settings: controls.run, feeds, pauseTimes, fileName })}
-      />
-    </>
+  const footer = (
+    <ProgressFooter
+      startLabel="Import"
+      progress={progress}
+      errorMessage={errorMessage}
+      onStart={() => void start({ settings: controls.run, feeds, pauseTimes, fileName })}
+      onCancel={cancel}
+    />
   );
   return (
     <Sheet title={experiment.title} onClose={onClose} footer={footer}>
       <Text tone="secondaryText">
         {hasControls && !progress
-          ? 'Set these as they were for the recording. You can still correct them in the saved run.'
+          ? 'Check that these are as they were for the recording. You can still correct them in the saved run.'
           : 'The recording is analysed and added to your saved runs.'}
       </Text>
       {limitations.length > 0 && (
@@ -65,6 +63,14 @@ export function AnalysisSheet(props: AnalysisSheetProps): ReactElement {
       )}
     </Sheet>
   );
+}
+
+function createEngine(experiment: Experiment, recording: Recording): Engine {
+  const engine = new Engine(experiment);
+  for (const [bufferId, value] of readControlValues(recording, experiment)) {
+    engine.setParameter(bufferId, value);
+  }
+  return engine;
 }
 
 /** Collects the controls of all views, one for each parameter. */

@@ -29,6 +29,7 @@ export function ExperimentSheet({ opened, mapped, onClose }: ExperimentSheetProp
       <AnalysisSheet
         fit={chosenFit}
         fileName={opened.fileName}
+        recording={opened.recording}
         pauseTimes={mapped.pauseTimes}
         onClose={() => setChosenFit(null)}
       />

@@ -31,6 +31,12 @@ it('turns an opened recording into a saved run with its result', async () => {
   expect(screen.getAllByText(/^1\.41[89]/).length).toBeGreaterThan(0);
 });
 
+it('takes the length from an export that holds it', async () => {
+  await openFile('Time (s);Rotation rate x (rad/s);Length L (m)\n0;0,5;1,125\n0,01;0,6;');
+  await chooseExperiment('Pendulum');
+  expect(screen.getByLabelText('Length L in m')).toHaveDisplayValue('1.125');
+});
+
 it('shows the skipped rows and why', async () => {
   await openFile('time,wx\n0,1\n0,2\n0.1,3');
   expect(await screen.findByText('Row 2: the next row has the same time.')).toBeOnTheScreen();

@@ -1,0 +1,26 @@
+import { getBufferName } from '../buffers/DataBuffer';
+import { isControlType } from '../experiment/elementSchema';
+import type { Experiment } from '../experiment/schema';
+import { formatHeader } from '../export/columns';
+import type { Recording } from './types';
+
+/** Returns the control values that an export of `experiment` holds, as columns of one value. */
+export function readControlValues(
+  recording: Recording,
+  experiment: Experiment,
+): [bufferId: string, value: number][] {
+  const columns = recording.tables
+    .flatMap((table) => table.columns)
+    .filter(({ values }) => values.length === 1 && Number.isFinite(values[0]));
+  const controlIds = experiment.views
+    .flatMap((view) => view.elements)
+    .filter(({ type }) => isControlType(type))
+    .map(({ bindings }) => bindings[0]);
+  return experiment.buffers
+    .filter(({ id }) => controlIds.includes(id))
+    .flatMap((definition) => {
+      const header = formatHeader(getBufferName({ definition }), definition.unit);
+      const column = columns.find((candidate) => candidate.header === header);
+      return column ? [[definition.id, column.values[0]]] : [];
+    });
+}

@@ -67,6 +67,19 @@ it('acceptance check 5, custom FFT: is listed after 12 taps or fewer and peaks a
   expect(Math.abs(+peakRow[xIndex] - 1000)).toBeLessThan(48_000 / 4096);
 });
 
+it('links an unknown name in a formula to a new slider', async () => {
+  await renderApp('/editor');
+  await press('Accelerometer');
+  await press('Analysis', 'tab');
+  await press('Formula');
+  await enterText('Formula', 'Mass * Acceleration x');
+
+  await press('Add a slider for “Mass”');
+
+  expect(screen.getByRole('button', { name: 'Insert Mass' })).toBeOnTheScreen();
+  expect(screen.queryByText(/There is no/)).toBeNull();
+});
+
 it('shows the live result of a step after an edit', async () => {
   const { advance } = await renderApp('/editor');
   await press('Microphone');

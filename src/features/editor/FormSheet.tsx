@@ -17,10 +17,13 @@ export function FormSheet({
 }): ReactElement {
   const { draft, refusal, openPart } = useEditor();
   const closeSheet = (): void => openPart(null);
+  // A formula shows its errors under its own field.
+  const isFormula =
+    part.type === 'step' && draft.steps.some(({ id, op }) => id === part.id && op === 'formula');
   const footer = (
     <>
       {refusal && <ErrorText>{refusal}</ErrorText>}
-      <PartErrors part={part} />
+      {!isFormula && <PartErrors part={part} />}
       <TextButton label="Done" onPress={closeSheet} />
     </>
   );

@@ -1,16 +1,22 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listBufferIds } from '@/core/editor/bufferChoices';
+import { getPartMessages } from '@/core/editor/checkDraft';
 import { quoteName } from '@/core/editor/formulaText';
-import { getFormulaText, setFormulaText } from '@/core/editor/stepEdits';
+import { getFormulaText, listUnknownVariables, setFormulaText } from '@/core/editor/stepEdits';
+import { addSlider } from '@/core/editor/viewEdits';
 import type { StepDefinition } from '@/core/experiment/schema';
 import { MAX_FORMULA_LENGTH } from '@/core/formula/parseFormula';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
+import { TextButton } from '@/ui/TextButton';
 import { TextField } from '@/ui/TextField';
 import { RADIUS, SPACING } from '@/ui/theme';
 import { Chip } from '../Chip';
 import { useEditor } from '../EditorContext';
+
+const NEW_SLIDER = { initialValue: 1, min: 0, max: 10 };
 
 interface FormulaFieldProps {
   step: StepDefinition;
@@ -20,12 +26,14 @@ interface FormulaFieldProps {
 
 /** A formula in visible names, with a button for each name that it can use. */
 export function FormulaField({ step, label, caption }: FormulaFieldProps): ReactElement {
-  const { draft, names, edit } = useEditor();
+  const { draft, names, issues, edit } = useEditor();
   /** As typed: converting it on each keystroke would move the cursor. */
   const [typedText, setTypedText] = useState<string | null>(null);
   const selection = useRef<{ start: number; end: number } | null>(null);
   const text = typedText ?? getFormulaText(draft, step);
   const bufferIds = listBufferIds(draft, draft.steps.indexOf(step));
+  const errorMessage = getPartMessages(issues, { type: 'step', id: step.id }).join('\n');
+  const [unknownName] = listUnknownVariables(step);
 
   function changeText(changed: string): void {
     if (edit(setFormulaText(draft, step.id, changed), `${step.id}:formula`)) setTypedText(changed);
@@ -43,6 +51,7 @@ export function FormulaField({ step, label, caption }: FormulaFieldProps): React
       <TextField
         label={label}
         caption={caption}
+        error={text === '' ? null : errorMessage}
         value={text}
         onChangeText={changeText}
         onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
@@ -68,6 +77,14 @@ export function FormulaField({ step, label, caption }: FormulaFieldProps): React
           );
         })}
       </View>
+      {unknownName && (
+        <TextButton
+          label={`Add a slider for “${unknownName}”`}
+          icon={SlidersHorizontal}
+          variant="secondary"
+          onPress={() => edit(addSlider(draft, { ...NEW_SLIDER, name: unknownName })[0])}
+        />
+      )}
     </View>
   );
 }

@@ -21,9 +21,10 @@ export function HomeScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const missingKinds = useMissingInputKinds();
-  const recoveredItems = useRecoveredRunItems(query);
+  const { draftItems, experimentItems } = useMyExperimentItems(query, missingKinds);
+  const recoveredItems = [...useRecoveredRunItems(query), ...draftItems];
   const builtInItems = createBuiltInItems(query, missingKinds);
-  const personalItems = [...useMyExperimentItems(query, missingKinds), ...useSavedRunItems(query)];
+  const personalItems = [...experimentItems, ...useSavedRunItems(query)];
   const isWide = width / fontScale >= WIDE_LAYOUT_WIDTH;
   // The personal sections are last in the list, so their links come first.
   const sectionTitles = [...personalItems, ...builtInItems].flatMap(

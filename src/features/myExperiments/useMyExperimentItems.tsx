@@ -20,11 +20,17 @@ import { ExperimentMenu } from './ExperimentMenu';
 
 type Library = { drafts: Draft[]; experiments: Experiment[] } | 'loading' | 'failed';
 
-/** Home's "My experiments" section. With a query and no match it is empty. */
+interface LibraryItems {
+  /** The "Unfinished edits" section, or nothing. */
+  draftItems: HomeItem[];
+  /** The "My experiments" section. With a query and no match it is empty. */
+  experimentItems: HomeItem[];
+}
+
 export function useMyExperimentItems(
   query: string,
   missingKinds: readonly InputKind[],
-): HomeItem[] {
+): LibraryItems {
   const database = useDatabase();
   const [library, setLibrary] = useState<Library>('loading');
   const reload = useCallback(() => {
@@ -35,7 +41,7 @@ export function useMyExperimentItems(
   }, [database]);
   useFocusEffect(reload);
 
-  if (library === 'loading') return [];
+  if (library === 'loading') return { draftItems: [], experimentItems: [] };
   const heading = createHeadingItem('My experiments');
   if (library === 'failed') {
     const render = (): ReactElement => (
@@ -43,37 +49,38 @@ export function useMyExperimentItems(
         <TextButton label="Try again" onPress={reload} />
       </Banner>
     );
-    return [heading, { key: 'libraryError', type: 'libraryError', render }];
+    const errorItem = { key: 'libraryError', type: 'libraryError', render };
+    return { draftItems: [], experimentItems: [heading, errorItem] };
   }
 
-  const entries = [
-    ...library.drafts.map((draft) => ({
-      id: `draft:${draft.id}`,
-      experiment: draft,
-      isDraft: true,
-    })),
-    ...library.experiments.map((experiment) => ({ id: experiment.id, experiment, isDraft: false })),
-  ].filter(({ experiment }) => isExperimentMatch(experiment, query));
-  if (entries.length === 0) {
+  const draftItems = createDraftItems(
+    library.drafts.filter((draft) => isExperimentMatch(draft, query)),
+  );
+  const experiments = library.experiments.filter((experiment) =>
+    isExperimentMatch(experiment, query),
+  );
+  if (experiments.length === 0) {
     const emptyItem = { key: 'emptyLibrary', type: 'emptyLibrary', render: () => <EmptyLibrary /> };
-    return query === '' ? [heading, emptyItem] : [];
+    return { draftItems, experimentItems: query === '' ? [heading, emptyItem] : [] };
   }
+  const rowItems = createRowItems('myExperiment', experiments, (experiment, position) => (
+    <ExperimentRow
+      experiment={experiment}
+      missingKinds={missingKinds}
+      accessory={<ExperimentMenu key={experiment.id} experiment={experiment} onDeleted={reload} />}
+      {...position}
+    />
+  ));
+  return { draftItems, experimentItems: [heading, ...rowItems] };
+}
+
+function createDraftItems(drafts: readonly Draft[]): HomeItem[] {
+  if (drafts.length === 0) return [];
   return [
-    heading,
-    ...createRowItems('myExperiment', entries, ({ experiment, isDraft }, position) =>
-      isDraft ? (
-        <DraftRow draft={experiment} {...position} />
-      ) : (
-        <ExperimentRow
-          experiment={experiment}
-          missingKinds={missingKinds}
-          accessory={
-            <ExperimentMenu key={experiment.id} experiment={experiment} onDeleted={reload} />
-          }
-          {...position}
-        />
-      ),
-    ),
+    createHeadingItem('Unfinished edits'),
+    ...createRowItems('editorDraft', drafts, (draft, position) => (
+      <DraftRow draft={draft} {...position} />
+    )),
   ];
 }
 

@@ -47,9 +47,16 @@ export function ServerDetails({
       )}
       <View style={styles.address}>
         <QrCode text={formatRemoteUrl(host, code)} />
-        <Text variant="sheetTitle" selectable style={styles.centered}>
+        <Text
+          variant="sheetTitle"
+          selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          style={styles.url}
+        >
           {code ? `${host}/` : host}
-          <Text variant="sheetTitle" tone="accent">
+          <Text variant="sheetTitle" tone="accent" maxFontSizeMultiplier={1.1}>
             {code}
           </Text>
         </Text>
@@ -92,6 +99,7 @@ export function ServerDetails({
 
 const styles = StyleSheet.create({
   address: { alignItems: 'center', marginTop: -SPACING.sm },
+  url: { maxWidth: '100%', textAlign: 'center' },
   centered: { textAlign: 'center' },
   rows: { gap: SPACING.sm, marginTop: -SPACING.xs },
   row: {

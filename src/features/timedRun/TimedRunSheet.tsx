@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCount } from '@/core/display/formatNumber';
 import { MAX_BUFFER_LENGTH } from '@/core/experiment/schema';
 import type { RunSession, TimedRunSettings } from '@/core/session/RunSession';
@@ -15,6 +15,8 @@ import { getSecondsUntilFull, parseDelay, parseDuration } from './timedRunRules'
 
 const SUGGESTED_SETTINGS: TimedRunSettings = { delaySeconds: 3, durationSeconds: 10 };
 const NO_TIMER: TimedRunSettings = { delaySeconds: 0, durationSeconds: 0 };
+
+const MIN_FIELD_WIDTH = 120;
 
 interface TimedRunSheetProps {
   session: RunSession;
@@ -31,6 +33,7 @@ export function TimedRunSheet({ session, isTimerSet, onClose }: TimedRunSheetPro
   const duration = parseDuration(durationText);
   const isInvalid = delay.error !== null || duration.error !== null;
   const settings = { delaySeconds: delay.seconds, durationSeconds: duration.seconds };
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
 
   function applySettings(newSettings: TimedRunSettings): void {
     session.setTimedRun(newSettings);
@@ -74,7 +77,7 @@ export function TimedRunSheet({ session, isTimerSet, onClose }: TimedRunSheetPro
           : 'This run has already started. The delay applies the next time, after Clear.'}
       </Text>
       <View style={styles.fieldRow}>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <TextField
             label="Start delay (s)"
             caption="The last three seconds beep."
@@ -86,7 +89,7 @@ export function TimedRunSheet({ session, isTimerSet, onClose }: TimedRunSheetPro
             selectTextOnFocus
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <TextField
             label="Duration (s)"
             caption="0 records until you press Pause."
@@ -139,8 +142,7 @@ function DurationWarning({ session, durationSeconds }: DurationWarningProps): Re
 }
 
 const styles = StyleSheet.create({
-  fieldRow: { flexDirection: 'row', gap: SPACING.md },
-  field: { flex: 1 },
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   button: { flex: 1 },
 });

@@ -14,7 +14,7 @@ const LINE_WIDTH = 1.7;
 const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const MAX_LARGE_DOT_COUNT = 60;
-const FADED_DOT_OPACITY = 0.4;
+const FADED_DOT_OPACITY = 0.55;
 const GUIDE_DASH_PATTERN = [5, 4];
 
 export function paintGraph(

@@ -43,7 +43,7 @@ export function CheckboxRow({
           {label}
         </Text>
         {detail ? (
-          <Text tone="secondaryText" isNumeric>
+          <Text tone="secondaryText" isNumeric style={styles.detail}>
             {detail}
           </Text>
         ) : null}
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.md,
   },
+  detail: { flexShrink: 0 },
   label: { flexShrink: 1, fontFamily: FONTS.medium },
 });

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { openApp, press } from '../../support/app';
 import { importFile } from '../../support/editor';
 import type { Shot } from '../Shot';
@@ -10,6 +11,12 @@ const RECORDER = {
   steps: [],
   views: [{ id: 'v', title: 'Graph', elements: [{ id: 'e', type: 'graph', bindings: ['sound'] }] }],
 };
+
+async function importRecorder(page: Page) {
+  await openApp(page);
+  await importFile(page, { name: 'a.json', buffer: Buffer.from(JSON.stringify(RECORDER)) });
+  await press(page, 'Import');
+}
 
 export const SHOTS: Shot[] = [
   {
@@ -60,9 +67,7 @@ export const SHOTS: Shot[] = [
   {
     name: 'buffer-full',
     async run({ page, capture }) {
-      await openApp(page);
-      await importFile(page, { name: 'a.json', buffer: Buffer.from(JSON.stringify(RECORDER)) });
-      await press(page, 'Import');
+      await importRecorder(page);
       await press(page, 'Open experiment');
       await press(page, 'Timer');
       await page.getByLabel('Duration (s)', { exact: true }).fill('60');
@@ -71,6 +76,25 @@ export const SHOTS: Shot[] = [
       await press(page, 'Start timed run');
       await page.getByText('This run is full').waitFor({ timeout: 60_000 });
       await capture('buffer-full');
+    },
+  },
+  {
+    name: 'loading',
+    async run({ page, capture }) {
+      await importRecorder(page);
+      await press(page, 'Done');
+      await page.getByLabel('Search experiments and runs').fill('recorder');
+      await page.getByText(RECORDER.title).waitFor();
+      // The preview commits to IndexedDB. A commit that never reports back blocks later queries.
+      await page.evaluate(
+        "Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set() {} })",
+      );
+      await press(page, 'Settings');
+      await press(page, 'Haptics', 'switch');
+      await press(page, 'Back');
+      await press(page, /^Sound recorder,/);
+      await page.getByLabel('Loading').waitFor();
+      await capture('loading');
     },
   },
   {

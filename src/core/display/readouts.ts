@@ -79,7 +79,7 @@ export function getStatus(element: ViewElement, run: Buffers): Status {
   return { text: element.options[index], detail, tone: element.optionTones[index] ?? 'neutral' };
 }
 
-/** Returns the confirmation below a button that adds table rows; empty while there is no row. */
+/** Returns the confirmation for a button that adds table rows; empty while there is no row. */
 export function describeKeptPoints({ bindings }: ViewElement, run: Buffers): string {
   const column = bindings.map((id) => getBuffer(run, id)).find(({ kind }) => kind === 'table');
   if (!column?.length) return '';

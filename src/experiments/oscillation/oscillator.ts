@@ -57,7 +57,7 @@ export function defineOscillator(options: OscillatorOptions): Oscillator {
     signalGraph: { ...graph, windowSeconds: 15 },
     rawDataElements: [
       graph,
-      { type: 'table', label: 'Raw data', decimals: 3, bindings: ['time', ...axisIds] },
+      { type: 'table', label: quantity, decimals: 3, bindings: ['time', ...axisIds] },
     ],
   };
 }

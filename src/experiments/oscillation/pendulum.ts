@@ -141,8 +141,8 @@ export const pendulum = defineExperiment({
           logScale: true,
           caption: 'From the pivot to the middle of the phone',
         },
-        trials.keepButton,
         oscillator.signalGraph,
+        trials.keepButton,
       ],
     },
     {

@@ -98,8 +98,8 @@ export const spring = defineExperiment({
           logScale: true,
           caption: 'The phone and everything that bounces with it',
         },
-        trials.keepButton,
         oscillator.signalGraph,
+        trials.keepButton,
       ],
     },
     {

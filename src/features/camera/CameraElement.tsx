@@ -1,7 +1,7 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RunData } from '@/core/buffers/RunData';
 import { getAreaKey, getMeasuredArea } from '@/core/camera/cameraInput';
@@ -15,9 +15,13 @@ import { useWidth } from '@/ui/useWidth';
 import { Caption } from '../views/Caption';
 import type { ElementProps } from '../views/ElementProps';
 import { FigureCard } from '../views/FigureCard';
+import { ViewHeightContext } from '../views/ViewHeightContext';
 import { Viewfinder } from './Viewfinder';
 
 const MAX_VIEWFINDER_WIDTH = 260;
+/** Keeps an upright picture and the card's title within a landscape view. */
+const MAX_WIDTH_PER_VIEW_HEIGHT = 0.55;
+const MIN_VIEW_HEIGHT = 220;
 
 const STATUSES = {
   recorded: {
@@ -48,6 +52,7 @@ export function CameraElement({ element, source }: ElementProps): ReactElement {
   const [preview, setPreview] = useState<CameraPreview | null>(null);
   const [width, onLayout] = useWidth();
   const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const viewHeight = Math.max(useContext(ViewHeightContext) || Infinity, MIN_VIEW_HEIGHT);
   const isLive = source instanceof RunSession;
   useEffect(() => {
     if (isLive) return subscribeToCameraPreview(setPreview);
@@ -61,7 +66,9 @@ export function CameraElement({ element, source }: ElementProps): ReactElement {
         <Viewfinder
           thumbnail={preview?.thumbnail ?? null}
           areas={getAreas(source.run)}
-          width={Math.min(MAX_VIEWFINDER_WIDTH, Math.floor(0.46 * width))}
+          width={Math.floor(
+            Math.min(MAX_VIEWFINDER_WIDTH, 0.46 * width, MAX_WIDTH_PER_VIEW_HEIGHT * viewHeight),
+          )}
         />
         <View style={[styles.status, !isStacked && styles.statusColumn]}>
           <Badge {...badge} />

@@ -16,7 +16,7 @@ const LARGE_DOT_DIAMETER = 7;
 const SMALL_DOT_DIAMETER = 3.5;
 const MAX_LARGE_DOT_COUNT = 60;
 /** Dense dots fade under a fitted line, which would be lost in them. */
-const FADED_DOT_OPACITY = 0.4;
+const FADED_DOT_OPACITY = 0.55;
 const GUIDE_DASH_PATTERN = [5, 4];
 
 interface PlotTracesProps {
@@ -29,9 +29,15 @@ interface PlotTracesProps {
 
 /** The Skia drawing of a graph's data, with the origin at the plot area's top left corner. */
 export function PlotTraces({ data, frame, graphStyle, palette }: PlotTracesProps): ReactElement {
+  // The fitted line goes behind a few large dots, and in front of many small ones.
+  const isSparsePlot = data.series.every(({ x }) => x.length <= MAX_LARGE_DOT_COUNT);
+  const fittedLine = data.line && (
+    <FittedLine line={data.line} frame={frame} color={palette.series[1]} />
+  );
   return (
     <>
       <Levels levels={data.levels} frame={frame} color={palette.warning} />
+      {isSparsePlot && fittedLine}
       {data.series.map((series, index) => {
         const markerFractions = data.series.length > 1 ? getMarkerFractions(index) : [];
         const { line, dots, markers } = createTracePaths(
@@ -54,7 +60,7 @@ export function PlotTraces({ data, frame, graphStyle, palette }: PlotTracesProps
           </Group>
         );
       })}
-      {data.line && <FittedLine line={data.line} frame={frame} color={palette.series[1]} />}
+      {!isSparsePlot && fittedLine}
     </>
   );
 }

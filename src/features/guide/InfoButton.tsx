@@ -44,7 +44,7 @@ export function InfoButton({ source }: { source: RunSource }): ReactElement {
           ) : null}
           {guide?.physics ? (
             <Section title="The physics">
-              <Text>{guide.physics}</Text>
+              <Text>{preventFormulaBreaks(guide.physics)}</Text>
             </Section>
           ) : null}
           {inputs.length > 0 && (
@@ -57,6 +57,11 @@ export function InfoButton({ source }: { source: RunSource }): ReactElement {
       )}
     </>
   );
+}
+
+/** Replaces the spaces around `·` and `/` with no-break spaces. */
+function preventFormulaBreaks(text: string): string {
+  return text.replace(/ ([·/]) /g, '\u00A0$1\u00A0');
 }
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {

@@ -10,13 +10,19 @@ import { SPACING } from '@/ui/theme';
 export function SensorRates({ source }: { source: RunSource }): ReactElement {
   const { run } = source;
   useSyncExternalStore(source.subscribe, () => run.durationSeconds);
+  const rows = run.experiment.inputs.map(({ id, kind }) => ({
+    name: INPUT_KIND_DESCRIPTORS[kind].sensorName,
+    rateText: describeRate(run.inputStatistics.get(id)),
+  }));
+  // Several measures of the camera are inputs of their own, at the same rate.
+  const distinctRows = [...new Map(rows.map((row) => [row.name + row.rateText, row])).values()];
   return (
     <>
-      {run.experiment.inputs.map(({ id, kind }) => (
-        <View key={id} style={styles.row}>
-          <Text>{INPUT_KIND_DESCRIPTORS[kind].sensorName}</Text>
+      {distinctRows.map(({ name, rateText }, index) => (
+        <View key={index} style={styles.row}>
+          <Text>{name}</Text>
           <Text tone="secondaryText" isNumeric>
-            {describeRate(run.inputStatistics.get(id))}
+            {rateText}
           </Text>
         </View>
       ))}

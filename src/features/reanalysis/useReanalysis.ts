@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { runInSlices } from '@/core/common/slices';
 import type { Range } from '@/core/display/graph/decimateTrace';
 import { planExperiment } from '@/core/experiment/planExperiment';
+import { copyRunForCorrection } from '@/core/reanalysis/copyRunForCorrection';
 import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
 import { EngineController } from '@/core/session/EngineController';
 import type { RunSource } from '@/core/session/RunSource';
@@ -49,18 +50,18 @@ export function useReanalysis(savedSource: RunSource): Reanalysis {
     setRetainedRange(null);
   }
 
-  async function analyzeRange(requested: Range = [0, source.run.durationSeconds]): Promise<void> {
+  async function analyzeRange(range?: Range): Promise<void> {
     cancel();
     const retained = getRetainedRange(source.run);
-    if (requested[0] < retained[0] - RANGE_TOLERANCE_SECONDS) return setRetainedRange(retained);
+    const requested = range ?? [Math.min(0, retained[0]), retained[1]];
+    const isRetained = requested[0] >= retained[0] - RANGE_TOLERANCE_SECONDS;
+    // Without its raw samples, a whole run may still be corrected from its intermediate values.
+    const copy = isRetained || range ? null : copyRunForCorrection(source.run);
+    if (!isRetained && !copy) return setRetainedRange(retained);
 
     const { signal } = (abortController.current = new AbortController());
-    const engine = await runInSlices(
-      reanalyzeRun(source.run, requested),
-      clock,
-      signal,
-      setProgress,
-    );
+    const engine =
+      copy ?? (await runInSlices(reanalyzeRun(source.run, requested), clock, signal, setProgress));
     if (!engine) return;
     const offsetSeconds = outcome?.range[0] ?? 0;
     setProgress(null);

@@ -52,3 +52,20 @@ it('changes the tone while it plays', async () => {
   const { x } = simulator.audioOutput.playedPeriod;
   expect(x[1] * x.length).toBeCloseTo(0.001, 9);
 });
+
+it('corrects the speed of sound of a saved sonar run whose raw samples were dropped', async () => {
+  const { advance } = await renderApp('/experiment/sonar');
+  await press('Play');
+  await advance(2.5);
+  await press('Save');
+  await screen.findByDisplayValue('Sonar 1');
+  await press('Save run');
+  await press(/^Sonar 1,/);
+  await press('Analyse');
+
+  await fireEvent.changeText(screen.getByLabelText('Speed of sound in m/s'), '326');
+  await advance(0.5);
+
+  // The wall is at 2 m, and 2 m · 326 / 343 = 1.90 m.
+  expect(screen.getByLabelText(/^Distance: 1\.90\d* (± [\d.]+ )?m/)).toBeOnTheScreen();
+});

@@ -66,17 +66,20 @@ export function ButtonElement({ element, source }: ElementProps): ReactElement {
   );
   return (
     <View style={styles.button}>
-      <TextButton
-        label={getElementLabel(element, source.run)}
-        variant="secondary"
-        onPress={() => source.controls?.pressButton(element.bindings)}
-        disabled={!isEnabled}
-      />
-      {keptText !== '' && (
-        <View aria-live="polite" style={styles.confirmation}>
-          <Badge label={keptText} tone="success" icon={CircleCheck} />
-        </View>
-      )}
+      <View style={styles.buttonRow}>
+        <TextButton
+          label={getElementLabel(element, source.run)}
+          variant="secondary"
+          onPress={() => source.controls?.pressButton(element.bindings)}
+          disabled={!isEnabled}
+          style={styles.textButton}
+        />
+        {keptText !== '' && (
+          <View aria-live="polite">
+            <Badge label={keptText} tone="success" icon={CircleCheck} />
+          </View>
+        )}
+      </View>
       <Caption>{element.caption}</Caption>
     </View>
   );
@@ -84,6 +87,7 @@ export function ButtonElement({ element, source }: ElementProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.sm },
-  confirmation: { alignItems: 'center' },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  textButton: { flexGrow: 1, flexShrink: 1 },
   button: { gap: SPACING.sm },
 });

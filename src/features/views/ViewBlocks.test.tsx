@@ -120,7 +120,7 @@ it('disables a table button until there is a value to keep', async () => {
   expect(screen.getByRole('button', { name: 'Keep' })).toBeEnabled();
 });
 
-it('counts the kept points below a table button', async () => {
+it('counts the kept points of a table button', async () => {
   const { feedSample } = await renderElements([KEEP_BUTTON], [APPEND_STEP]);
   await feedSample('a', 5);
   await press('Keep');

@@ -25,7 +25,12 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
   const coveredSource = useMemo(() => createReadOnlySource(source.run), [source]);
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [scrollViewHeight, setScrollViewHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const bannerGap = bannerHeight > 0 ? SPACING.md : 0;
   const paddingBottom = useBottomPadding();
+  // 0 would mean that the height is not known.
+  const viewHeight =
+    scrollViewHeight && Math.max(1, scrollViewHeight - bannerHeight - bannerGap - paddingBottom);
   const viewIndex = Math.min(selectedIndex, views.length - 1);
   return (
     <View style={styles.container}>
@@ -52,9 +57,14 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
         contentContainerStyle={[styles.content, { paddingBottom }]}
         onLayout={({ nativeEvent }) => setScrollViewHeight(Math.floor(nativeEvent.layout.height))}
       >
-        {children}
+        <View
+          onLayout={({ nativeEvent }) => setBannerHeight(Math.ceil(nativeEvent.layout.height))}
+          style={[styles.banners, { marginBottom: bannerGap }]}
+        >
+          {children}
+        </View>
         <InspectGraphContext value={setInspectedElement}>
-          <ViewHeightContext value={Math.max(0, scrollViewHeight - paddingBottom)}>
+          <ViewHeightContext value={viewHeight}>
             <ViewBlocks
               key={viewIndex}
               view={views[viewIndex]}
@@ -77,5 +87,6 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1, gap: SPACING.md },
   tabs: { marginHorizontal: SPACING.lg },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  banners: { gap: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg },
 });

@@ -5,6 +5,8 @@ import type { RunControls, RunSource } from './RunSource';
 
 /** Longest time for which analysis holds the JS thread before it yields. */
 const ANALYSIS_BUDGET_SECONDS = 0.04;
+/** While analysis lags behind the input, views skip updates for at most this long. */
+const MAX_SKIPPED_SECONDS = 1;
 
 /** Applies control changes to an engine, analyses in slices and notifies the views. */
 export class EngineController implements RunSource, RunControls {
@@ -13,6 +15,9 @@ export class EngineController implements RunSource, RunControls {
   editCount = 0;
   private readonly changes = new Emitter();
   private cancelNextSlice: CancelTimer | null = null;
+  /** Whether the pending analysis is due to an edit. Its partial results are not current ones. */
+  private isRecomputing = false;
+  private lastNotifySeconds = -Infinity;
 
   readonly subscribe = this.changes.subscribe;
 
@@ -35,6 +40,10 @@ export class EngineController implements RunSource, RunControls {
   }
 
   pressButton(bindings: readonly string[]): void {
+    if (this.isRecomputing) {
+      void this.waitForAnalysis().then(() => this.pressButton(bindings));
+      return;
+    }
     this.run.analyze();
     this.edit(() => this.run.pressButton(bindings));
   }
@@ -54,29 +63,36 @@ export class EngineController implements RunSource, RunControls {
     }
   }
 
-  /** Analyses what is pending. Views are notified only when the results are complete. */
+  /** Analyses what is pending. Views are notified when it is done, or has lagged for long. */
   refresh(): void {
     this.stopAnalysis();
     const deadline = this.clock.getSeconds() + ANALYSIS_BUDGET_SECONDS;
     while (this.run.analyzeSlice()) {
       if (this.clock.getSeconds() < deadline) continue;
       this.cancelNextSlice = this.clock.setTimeout(() => this.refresh(), 0);
+      const skippedSeconds = this.clock.getSeconds() - this.lastNotifySeconds;
+      if (!this.isRecomputing && skippedSeconds >= MAX_SKIPPED_SECONDS) this.notify();
       return;
     }
+    this.isRecomputing = false;
     this.notify();
   }
 
   dispose(): void {
     this.stopAnalysis();
+    this.isRecomputing = false;
   }
 
   protected notify(): void {
+    this.lastNotifySeconds = this.clock.getSeconds();
     this.changes.emit();
   }
 
   protected edit(applyChange: () => void): void {
     applyChange();
     this.editCount += 1;
+    // Analysis that already lags may never catch up, and must not hold the views back for good.
+    this.isRecomputing ||= !this.isAnalyzing;
     this.refresh();
   }
 

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BUILT_IN_EXPERIMENTS } from '@/experiments';
 import { press, renderApp } from '@test/renderApp';
@@ -62,4 +63,43 @@ it('leaves no listener, timer or sensor behind after 200 experiments were opened
   await advance(1);
 
   expect(countResources()).toEqual(expected);
+});
+
+it('leaves no socket behind after experiments were closed with remote access on', async () => {
+  const { services, advance } = await renderApp();
+  await search('nothing to list');
+  const clients = [];
+
+  for (const { id } of BUILT_IN_EXPERIMENTS.slice(0, 5)) {
+    await act(async () => router.push(`/experiment/${id}`));
+    await press('Remote');
+    await press('Control from a browser', 'switch');
+    await advance(0);
+    clients.push(services.network.connect());
+    await act(async () => router.back());
+    await advance(0);
+  }
+
+  expect(services.network.listeners.size).toBe(0);
+  expect(clients.map(({ isClosed }) => isClosed)).toEqual([true, true, true, true, true]);
+});
+
+it('leaves no Skia image behind after a spectrogram was opened and closed', async () => {
+  const { advance } = await renderApp();
+  await search('nothing to list');
+  const makeImage = jest.spyOn(Skia.Image, 'MakeImage');
+
+  await act(async () => router.push('/experiment/audio-spectrum'));
+  await fireEvent(screen.getByLabelText('History spectrogram, no values'), 'layout', {
+    nativeEvent: { layout: { width: 326, height: 190 } },
+  });
+  await press('Play');
+  for (let tick = 0; tick < 6; tick++) await advance(0.1);
+  await act(async () => router.back());
+  await press(/^Discard/);
+
+  const images = makeImage.mock.results.map(({ value }) => value);
+  expect(images.length).toBeGreaterThan(2);
+  const getDisposalFlags = () => images.map(({ ref }) => ref.isDeleted());
+  await waitFor(() => expect(getDisposalFlags()).toEqual(images.map(() => true)));
 });

@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { detectMapping } from '@/core/recordings/detectMapping';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { readRecording } from '@/core/recordings/readRecording';
-import { runToCompletion } from '@/core/recordings/runToCompletion';
+import { runToCompletion } from '@/core/common/slices';
 
 export const createZip = (textByPath) =>
   zipSync(
@@ -14,7 +14,11 @@ export function importFile(contents, { name = 'data.csv', experiments = [] } = {
   const bytes = typeof contents === 'string' ? strToU8(contents) : contents;
   const recording = runToCompletion(readRecording([{ name, bytes }]));
   const detection = detectMapping(recording, experiments);
-  return { recording, ...detection, ...extractSeries(recording, detection.mapping) };
+  return {
+    recording,
+    ...detection,
+    ...runToCompletion(extractSeries(recording, detection.mapping)),
+  };
 }
 
 /** Returns the times (`t`) and channels of each sensor as plain arrays, by input kind. */

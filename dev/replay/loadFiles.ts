@@ -9,7 +9,7 @@ import { type InputFeeds, requireFeeds } from '@/core/recordings/matchInputs';
 import { readControlValues } from '@/core/recordings/readControlValues';
 import { readRecording } from '@/core/recordings/readRecording';
 import { MAX_RECORDING_BYTES, RECORDING_REFUSALS } from '@/core/recordings/refusals';
-import { runToCompletion } from '@/core/recordings/runToCompletion';
+import { runToCompletion } from '@/core/common/slices';
 import { describeRowIssue } from '@/core/recordings/selectRows';
 import { readExperimentFile } from '@/core/sharing/readExperimentFile';
 import { MAX_EXPERIMENT_FILE_BYTES, REFUSALS } from '@/core/sharing/refusals';
@@ -48,7 +48,7 @@ export function loadRecording(
   }));
   const recording = runToCompletion(readRecording(files));
   const { mapping, notes } = detectMapping(recording, [experiment, ...BUILT_IN_EXPERIMENTS]);
-  const mapped = extractSeries(recording, mapping);
+  const mapped = runToCompletion(extractSeries(recording, mapping));
   const feeds = requireFeeds(experiment, mapped);
   const rowWarnings = [...feeds.values()].flatMap(({ fileName, issues }) =>
     issues.map((issue) => `${fileName}: ${describeRowIssue(issue)}`),

@@ -4,7 +4,7 @@ import { Engine } from '@/core/engine/Engine';
 import { exportRun } from '@/core/export/exportRun';
 import { feedEngine } from '@/core/recordings/feedEngine';
 import { RecordingError } from '@/core/recordings/refusals';
-import { runToCompletion } from '@/core/recordings/runToCompletion';
+import { runToCompletion } from '@/core/common/slices';
 import { BUILT_IN_EXPERIMENTS } from '@/experiments';
 import { serveOnLoopback } from '../remote/serveOnLoopback';
 import { createReplaySession } from './createReplaySession';

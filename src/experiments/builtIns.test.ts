@@ -3,7 +3,7 @@ import { Engine } from '@/core/engine/Engine';
 import { selectSamples } from '@/core/engine/SampleBatch';
 import { validateExperiment } from '@/core/experiment/validateExperiment';
 import { listColumns } from '@/core/export/columns';
-import { runAllSlices } from '@/core/fitting/slices';
+import { runToCompletion } from '@/core/common/slices';
 import { copyRunForCorrection } from '@/core/reanalysis/copyRunForCorrection';
 import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
 import { RunSession } from '@/core/session/RunSession';
@@ -52,7 +52,8 @@ it.each(CASES)('%s exports no two columns under the same header', (_, experiment
 it.each(CASES)('%s gives the same results when it is analysed again', async (_, experiment) => {
   const { run } = await recordScene(experiment, hasMicrophone(experiment) ? 0.6 : 4);
   const range = getRetainedRange(run);
-  const actual = range[0] > 0 ? copyRunForCorrection(run) : runAllSlices(reanalyzeRun(run, range));
+  const actual =
+    range[0] > 0 ? copyRunForCorrection(run) : runToCompletion(reanalyzeRun(run, range));
 
   expect(getAllValues(actual)).toEqual(getAllValues(run));
 });

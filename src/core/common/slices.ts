@@ -2,6 +2,8 @@ import { type Clock, yieldToEventLoop } from './Clock';
 
 /** A long task yields to the event loop once it has held the thread for this long. */
 const SLICE_BUDGET_SECONDS = 0.03;
+/** About 10 ms of the costliest loop on the phone's interpreter. */
+const INDICES_PER_SLICE = 2000;
 
 /**
  * Runs a generator without blocking the thread. Resolves to its result, or to `null` if `signal`
@@ -23,4 +25,22 @@ export async function runInSlices<Result, Progress>(
     deadline = clock.getSeconds() + SLICE_BUDGET_SECONDS;
   }
   return null;
+}
+
+/** Runs all slices at once, for callers without an interface to keep responsive. */
+export function runToCompletion<Result>(task: Generator<unknown, Result, void>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
+
+/** Calls `processRange` for consecutive index ranges that cover 0 to `count`. */
+export function* forEachSlice(
+  count: number,
+  processRange: (startIndex: number, endIndex: number) => void,
+): Generator<void, void, void> {
+  for (let startIndex = 0; startIndex < count; startIndex += INDICES_PER_SLICE) {
+    processRange(startIndex, Math.min(count, startIndex + INDICES_PER_SLICE));
+    yield;
+  }
 }

@@ -1,5 +1,5 @@
 import { getTransformSize, transformReal } from '../signal/transform';
-import { forEachSlice } from './slices';
+import { forEachSlice } from '../common/slices';
 import type { Points, Sliced } from './types';
 
 /** Resolves up to 8,192 cycles, and takes less than one tick on the phone's interpreter. */

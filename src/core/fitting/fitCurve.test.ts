@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { Random } from '@dev/simulation/Random';
 import { fitCurve } from './fitCurve';
 import { getFitModel, getParameterUnit } from './models';
-import { runAllSlices } from './slices';
+import { runToCompletion } from '../common/slices';
 
 const START_X = 2;
 const CURVES = {
@@ -32,7 +32,7 @@ function createPoints(modelId, parameters, { count = 50, span = 8, noise = 0, se
 }
 
 const fit = (modelId, x, y) =>
-  runAllSlices(fitCurve(getFitModel(modelId), Float64Array.from(x), Float64Array.from(y)));
+  runToCompletion(fitCurve(getFitModel(modelId), Float64Array.from(x), Float64Array.from(y)));
 const getParameterValues = (result) => result.parameters.map(({ value }) => value);
 
 it.each(CASES)('recovers the parameters of an exact %s', (modelId, expected) => {

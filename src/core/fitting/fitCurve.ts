@@ -1,6 +1,6 @@
 import { fitNonlinear } from './fitNonlinear';
 import { LinearFit } from './LinearFit';
-import { forEachSlice } from './slices';
+import { forEachSlice } from '../common/slices';
 import type { FitModel, FitResult, FittedCurve, LinearModel, Points, Sliced } from './types';
 
 /**

@@ -1,6 +1,6 @@
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
 import { getStandardErrors, LeastSquares, type LeastSquaresSolution } from './LeastSquares';
-import { forEachSlice } from './slices';
+import { forEachSlice } from '../common/slices';
 import type { Estimate, FittedCurve, NonlinearCurve, Points, Sliced } from './types';
 
 /** The search runs on at most this many points; all points then refine its result. */

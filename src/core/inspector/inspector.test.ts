@@ -3,7 +3,7 @@ import { createTestEngine, createTimes, feedValues } from '@test/engineHelpers';
 import { getTraces } from '../display/graph/traces';
 import { elementSchema } from '../experiment/elementSchema';
 import { getFitModel } from '../fitting/models';
-import { runAllSlices } from '../fitting/slices';
+import { runToCompletion } from '../common/slices';
 import { snapToSample, stepCursor } from './cursors';
 import { fitRange } from './fitRange';
 import { computeRangeStatistics } from './rangeStatistics';
@@ -122,7 +122,7 @@ describe('range', () => {
       times.map((time) => Math.sin(Math.PI * time)),
     );
 
-    expect(runAllSlices(computeRangeStatistics(trace, [2, 3]))).toEqual({
+    expect(runToCompletion(computeRangeStatistics(trace, [2, 3]))).toEqual({
       count: 1001,
       mean: expect.closeTo(2 / Math.PI, 2),
       standardDeviation: expect.closeTo(Math.sqrt(0.5 - 4 / Math.PI ** 2), 2),
@@ -135,7 +135,7 @@ describe('range', () => {
   it('skips NaN and adds no area across the gap', () => {
     const trace = createTrace([1, 2, 3, 4, 5], [2, 2, NaN, 4, 4]);
 
-    expect(runAllSlices(computeRangeStatistics(trace, [1, 5]))).toMatchObject({
+    expect(runToCompletion(computeRangeStatistics(trace, [1, 5]))).toMatchObject({
       count: 4,
       mean: 3,
       area: 6,
@@ -144,7 +144,7 @@ describe('range', () => {
 
   it('fits only the samples within the range', () => {
     const trace = createTrace([1, 2, 3, 4, 5, 6], [99, 4, 6, 8, 10, -99]);
-    const actual = runAllSlices(fitRange(getFitModel('line'), trace, [2, 5]));
+    const actual = runToCompletion(fitRange(getFitModel('line'), trace, [2, 5]));
 
     expect(actual.parameters[0].value).toBeCloseTo(2, 9);
   });

@@ -1,7 +1,7 @@
 import { findFirstAbove, findFirstAtOrAbove } from '../common/binarySearch';
 import type { Range } from '../display/graph/decimateTrace';
 import type { Trace } from '../display/graph/traces';
-import { forEachSlice } from '../fitting/slices';
+import { forEachSlice } from '../common/slices';
 import type { Sliced } from '../fitting/types';
 
 export interface SelectedPoints {

@@ -6,7 +6,7 @@ import {
   getLastValue,
   getValues,
 } from '@test/engineHelpers';
-import { runAllSlices } from '../fitting/slices';
+import { runToCompletion } from '../common/slices';
 import { getRetainedRange, reanalyzeRun } from './reanalyzeRun';
 
 /** Integrates a constant 1, scaled by a parameter, for 10 s with a pause at 5 s. */
@@ -26,25 +26,25 @@ function recordRun(maxLengths = {}) {
 
 it('reproduces the run when the range covers all of it', () => {
   const run = recordRun();
-  const actual = runAllSlices(reanalyzeRun(run, [0, 10]));
+  const actual = runToCompletion(reanalyzeRun(run, [0, 10]));
 
   expect(getValues(actual, 'integral')).toEqual(getValues(run, 'integral'));
 });
 
 it('uses only the samples within the range', () => {
-  const actual = runAllSlices(reanalyzeRun(recordRun(), [1, 3]));
+  const actual = runToCompletion(reanalyzeRun(recordRun(), [1, 3]));
 
   expect(getLastValue(actual, 'integral')).toBeCloseTo(3 * 2, 6);
 });
 
 it('shifts the pauses to the new time origin', () => {
-  expect(runAllSlices(reanalyzeRun(recordRun(), [4, 7])).pauseTimes).toEqual([1, 3]);
+  expect(runToCompletion(reanalyzeRun(recordRun(), [4, 7])).pauseTimes).toEqual([1, 3]);
 });
 
 it('leaves the source run unchanged when a control is corrected', () => {
   const run = recordRun();
   const expected = getValues(run, 'integral');
-  const engine = runAllSlices(reanalyzeRun(run, [0, 10]));
+  const engine = runToCompletion(reanalyzeRun(run, [0, 10]));
   engine.setParameter('factor', 7);
   engine.analyze();
 

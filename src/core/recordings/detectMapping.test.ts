@@ -1,5 +1,6 @@
 import { createZip, importFile, readSensors, toArrays } from '@test/recordingHelpers';
 import { createRole, setRole } from './editMapping';
+import { runToCompletion } from '../common/slices';
 import { extractSeries } from './extractSeries';
 
 const G = 9.80665;
@@ -171,7 +172,7 @@ describe('corrections', () => {
     const [table] = recording.tables;
     const reference = { table, column: table.columns[columnIndex] };
     const role = getRole(mapping, reference);
-    return toArrays(extractSeries(recording, setRole(mapping, reference, role)));
+    return toArrays(runToCompletion(extractSeries(recording, setRole(mapping, reference, role))));
   }
 
   it('applies the sensor and unit of one axis to the others', () => {

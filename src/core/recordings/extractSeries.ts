@@ -1,4 +1,6 @@
+import { forEachSlice } from '../common/slices';
 import type { InputKind } from '../experiment/inputKinds';
+import type { Sliced } from '../fitting/types';
 import { findQuantity } from './quantities';
 import type {
   ColumnMapping,
@@ -40,7 +42,10 @@ export interface MappedRecording {
 }
 
 /** Applies `mapping`: converts units, and leaves out the rows that cannot be used. */
-export function extractSeries(recording: Recording, mapping: ColumnMapping): MappedRecording {
+export function* extractSeries(
+  recording: Recording,
+  mapping: ColumnMapping,
+): Sliced<MappedRecording> {
   const series: SensorSeries[] = [];
   const absoluteSeries: SensorSeries[] = [];
   const problems: MappedRecording['problems'] = new Map();
@@ -55,7 +60,7 @@ export function extractSeries(recording: Recording, mapping: ColumnMapping): Map
       if (problem) problems.set(source, problem);
       if (problem || !source || !timeColumn) continue;
 
-      const sensorSeries = createSeries(source, table, timeColumn, columns, mapping);
+      const sensorSeries = yield* createSeries(source, table, timeColumn, columns, mapping);
       if (sensorSeries.times.length === 0) continue;
       series.push(sensorSeries);
       if (timeColumn.isClockTime || sensorSeries.times[0] >= DAY_SECONDS) {
@@ -67,7 +72,9 @@ export function extractSeries(recording: Recording, mapping: ColumnMapping): Map
   const startTimes = absoluteSeries.map(({ times }) => times[0]);
   const originSeconds = startTimes.length > 0 ? Math.min(...startTimes) : 0;
   for (const { times } of absoluteSeries) {
-    for (let i = 0, count = times.length; i < count; i++) times[i] -= originSeconds;
+    yield* forEachSlice(times.length, (start, end) => {
+      for (let i = start; i < end; i++) times[i] -= originSeconds;
+    });
   }
   return { series, problems, originSeconds, pauseTimes: recording.pauseTimes };
 }
@@ -106,30 +113,36 @@ function findProblem(
   return null;
 }
 
-function createSeries(
+function* createSeries(
   kind: InputKind,
   table: RecordingTable,
   timeColumn: RecordingColumn,
   columns: readonly RecordingColumn[],
   mapping: ColumnMapping,
-): SensorSeries {
+): Sliced<SensorSeries> {
   const timeFactor = getFactor(mapping.get(timeColumn));
-  const allTimes = timeColumn.isClockTime ? unwrapClock(timeColumn.values) : timeColumn.values;
-  const hasSample = findSampleRows(kind, columns, allTimes.length, mapping);
-  const { rowIndices, issues } = selectRows(allTimes, hasSample, table.firstRowNumber);
+  const allTimes = timeColumn.isClockTime
+    ? yield* unwrapClock(timeColumn.values)
+    : timeColumn.values;
+  const hasSample = yield* findSampleRows(kind, columns, allTimes.length, mapping);
+  const { rowIndices, issues } = yield* selectRows(allTimes, hasSample, table.firstRowNumber);
 
   const channels: SensorSeries['channels'] = {};
   for (const column of columns) {
     const role = mapping.get(column);
     if (!role) continue;
-    const values = gatherValues(column.values, rowIndices, getFactor(role));
-    const isNonNegative = NON_NEGATIVE_CHANNELS.includes(role.channel);
-    channels[role.channel] = isNonNegative ? values.map((v) => (v < 0 ? NaN : v)) : values;
+    const minValue = NON_NEGATIVE_CHANNELS.includes(role.channel) ? 0 : -Infinity;
+    channels[role.channel] = yield* gatherValues(
+      column.values,
+      rowIndices,
+      getFactor(role),
+      minValue,
+    );
   }
   return {
     kind,
     fileName: table.fileName,
-    times: gatherValues(allTimes, rowIndices, timeFactor),
+    times: yield* gatherValues(allTimes, rowIndices, timeFactor),
     channels,
     issues: [
       ...table.malformedRows,
@@ -140,12 +153,12 @@ function createSeries(
 }
 
 /** Flags the rows that hold a sample. Sensors that share a table leave each other's rows empty. */
-function findSampleRows(
+function* findSampleRows(
   kind: InputKind,
   columns: readonly RecordingColumn[],
   timeCount: number,
   mapping: ColumnMapping,
-): Uint8Array {
+): Sliced<Uint8Array> {
   const hasSample = new Uint8Array(Math.max(timeCount, ...columns.map((c) => c.values.length)));
   // A camera frame without a value is still a sample: grey has no hue.
   if (kind === 'camera') return hasSample.fill(1);
@@ -155,23 +168,30 @@ function findSampleRows(
     // Physics Toolbox writes 0 until it has a position or a pressure.
     const placeholder = isCoordinate || kind === 'pressure' ? 0 : NaN;
     const { values } = column;
-    for (let i = 0, count = values.length; i < count; i++) {
-      if (values[i] === values[i] && values[i] !== placeholder) hasSample[i] = 1;
-    }
+    yield* forEachSlice(values.length, (start, end) => {
+      for (let i = start; i < end; i++) {
+        if (values[i] === values[i] && values[i] !== placeholder) hasSample[i] = 1;
+      }
+    });
   }
   return hasSample;
 }
 
 /** A time of day starts again at midnight, and minutes without hours do so on the hour. */
-function unwrapClock(times: Float64Array): Float64Array {
+function* unwrapClock(times: Float64Array): Sliced<Float64Array> {
+  const unwrapped = new Float64Array(times.length);
   let offset = 0;
   let previousTime = NaN;
-  return times.map((time) => {
-    const period = previousTime < 3600 ? 3600 : DAY_SECONDS;
-    if (previousTime - time > period / 2 && previousTime < DAY_SECONDS) offset += period;
-    if (!Number.isNaN(time)) previousTime = time;
-    return time + offset;
+  yield* forEachSlice(times.length, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const time = times[i];
+      const period = previousTime < 3600 ? 3600 : DAY_SECONDS;
+      if (previousTime - time > period / 2 && previousTime < DAY_SECONDS) offset += period;
+      if (!Number.isNaN(time)) previousTime = time;
+      unwrapped[i] = time + offset;
+    }
   });
+  return unwrapped;
 }
 
 function getFactor(role: ColumnRole | undefined): number {
@@ -180,11 +200,19 @@ function getFactor(role: ColumnRole | undefined): number {
   return role?.isInverted && role.channel !== 'magnitude' ? -factor : factor;
 }
 
-/** A row past the end of `values` gives NaN. */
-function gatherValues(values: Float64Array, rowIndices: Uint32Array, factor: number): Float64Array {
+/** A row past the end of `values`, or a result below `minValue`, gives NaN. */
+function* gatherValues(
+  values: Float64Array,
+  rowIndices: Uint32Array,
+  factor: number,
+  minValue = -Infinity,
+): Sliced<Float64Array> {
   const gathered = new Float64Array(rowIndices.length);
-  for (let i = 0, count = rowIndices.length; i < count; i++) {
-    gathered[i] = values[rowIndices[i]] * factor;
-  }
+  yield* forEachSlice(rowIndices.length, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const value = values[rowIndices[i]] * factor;
+      gathered[i] = value < minValue ? NaN : value;
+    }
+  });
   return gathered;
 }

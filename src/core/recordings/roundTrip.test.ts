@@ -7,7 +7,7 @@ import { createTimes, finishRun, getValues, parseExperiment } from '@test/engine
 import { createZip, importFile } from '@test/recordingHelpers';
 import { feedEngine } from './feedEngine';
 import { requireFeeds } from './matchInputs';
-import { runToCompletion } from './runToCompletion';
+import { runToCompletion } from '../common/slices';
 
 const FORMATS = ['csv', 'tsv'].flatMap((format) =>
   ['.', ','].map((decimalSeparator) => ({ format, decimalSeparator })),

@@ -2,7 +2,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import ListX from 'lucide-react-native/icons/list-x';
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { getSensorLabel } from '@/core/recordings/matchInputs';
@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
 import { SPACING, usePalette } from '@/ui/theme';
 import { ImportLayout } from '../importFile/ImportLayout';
+import { useSlicedResult } from '../inspector/useSlicedResult';
 import { ColumnList } from './ColumnList';
 import { ColumnSheet } from './ColumnSheet';
 import { describeSeries, describeSkippedRows, getBaseName } from './describeRecording';
@@ -27,10 +28,13 @@ const NO_SENSOR_MESSAGE =
 export function RecordingPreview(opened: OpenedRecording): ReactElement {
   const { fileName, recording, detection } = opened;
   const palette = usePalette();
-  const [mapping, setMapping] = useState(detection.mapping);
+  const [{ mapping, editCount }, setEdits] = useState({ mapping: detection.mapping, editCount: 0 });
   const [editedColumn, setEditedColumn] = useState<ColumnReference | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
-  const mapped = useMemo(() => extractSeries(recording, mapping), [recording, mapping]);
+  const { result, isPending } = useSlicedResult(editCount > 0 ? String(editCount) : null, () =>
+    extractSeries(recording, mapping),
+  );
+  const mapped = result ?? opened.mapped;
 
   const { series } = mapped;
   const hasSeveralTables = recording.tables.length > 1;
@@ -46,7 +50,7 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
       footer={
         <TextButton
           label="Choose experiment"
-          disabled={series.length === 0}
+          disabled={isPending || series.length === 0}
           onPress={() => setIsChoosing(true)}
         />
       }
@@ -97,7 +101,9 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
         <ColumnSheet
           reference={editedColumn}
           mapping={mapping}
-          onChange={setMapping}
+          onChange={(editedMapping) =>
+            setEdits({ mapping: editedMapping, editCount: editCount + 1 })
+          }
           onClose={() => setEditedColumn(null)}
         />
       )}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { runInSlices } from '@/core/common/slices';
 import type { Experiment } from '@/core/experiment/schema';
 import { type Detection, detectMapping } from '@/core/recordings/detectMapping';
+import { extractSeries, type MappedRecording } from '@/core/recordings/extractSeries';
 import { readRecording } from '@/core/recordings/readRecording';
 import {
   MAX_RECORDING_BYTES,
@@ -21,6 +22,8 @@ export interface OpenedRecording {
   fileName: string;
   recording: Recording;
   detection: Detection;
+  /** The recording under the detected mapping. */
+  mapped: MappedRecording;
   /** The user's own experiments, then the built-in ones. */
   experiments: Experiment[];
 }
@@ -49,7 +52,13 @@ export function useOpenedRecording(uri: string): RecordingState {
       if (!recording) return;
       const experiments = [...(await listExperiments(database)), ...BUILT_IN_EXPERIMENTS];
       const detection = detectMapping(recording, experiments);
-      const opened = { fileName: file.name, recording, detection, experiments };
+      const mapped = await runInSlices(
+        extractSeries(recording, detection.mapping),
+        clock,
+        controller.signal,
+      );
+      if (!mapped) return;
+      const opened = { fileName: file.name, recording, detection, mapped, experiments };
       setState({ status: 'opened', opened });
     }
     openRecording().catch((error: unknown) => {

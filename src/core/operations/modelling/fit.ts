@@ -1,7 +1,7 @@
 import { fitCurve } from '../../fitting/fitCurve';
 import { LinearFit } from '../../fitting/LinearFit';
 import { FIT_MODELS, getFitModel } from '../../fitting/models';
-import { runAllSlices } from '../../fitting/slices';
+import { runToCompletion } from '../../common/slices';
 import type { Estimate, FitModel, LinearModel } from '../../fitting/types';
 import { planRunningResult, planWindow } from '../planWindow';
 import type { EventOutput, OperationDescriptor, SampleBlock, StepPlan } from '../types';
@@ -115,7 +115,7 @@ function getStreamAxes({ times, columns }: SampleBlock): [Float64Array, Float64A
 }
 
 function fitAtOnce(model: FitModel, x: Float64Array, y: Float64Array): number[] {
-  const result = runAllSlices(fitCurve(model, x, y));
+  const result = runToCompletion(fitCurve(model, x, y));
   return toOutputs(result.status === 'converged' ? result.parameters : []);
 }
 

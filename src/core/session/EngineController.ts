@@ -17,6 +17,8 @@ export class EngineController implements RunSource, RunControls {
   private cancelNextSlice: CancelTimer | null = null;
   /** Whether the pending analysis is due to an edit. Its partial results are not current ones. */
   private isRecomputing = false;
+  /** The bindings of buttons that were pressed during the recomputation, and need its results. */
+  private readonly deferredPresses: (readonly string[])[] = [];
   private lastNotifySeconds = -Infinity;
 
   readonly subscribe = this.changes.subscribe;
@@ -41,7 +43,7 @@ export class EngineController implements RunSource, RunControls {
 
   pressButton(bindings: readonly string[]): void {
     if (this.isRecomputing) {
-      void this.waitForAnalysis().then(() => this.pressButton(bindings));
+      this.deferredPresses.push(bindings);
       return;
     }
     this.run.analyze();
@@ -76,11 +78,11 @@ export class EngineController implements RunSource, RunControls {
     }
     this.isRecomputing = false;
     this.notify();
+    for (const bindings of this.deferredPresses.splice(0)) this.pressButton(bindings);
   }
 
   dispose(): void {
     this.stopAnalysis();
-    this.isRecomputing = false;
   }
 
   protected notify(): void {

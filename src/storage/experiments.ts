@@ -4,8 +4,14 @@ import type { Database, SqlExecutor, SqlRow } from '@/services/storage';
 
 /** Lists the user's experiments, last changed first. */
 export async function listExperiments(database: SqlExecutor): Promise<Experiment[]> {
-  const rows = await database.execute('SELECT * FROM experiments ORDER BY updated_at DESC, id');
-  return parseDefinitionRows(rows, experimentSchema);
+  const rows = await database.execute('SELECT id FROM experiments ORDER BY updated_at DESC, id');
+  const experiments: Experiment[] = [];
+  // Parsing a definition takes milliseconds, and the JS thread is free between two statements.
+  for (const { id } of rows) {
+    const experiment = await readExperiment(database, String(id));
+    if (experiment) experiments.push(experiment);
+  }
+  return experiments;
 }
 
 export async function readExperiment(

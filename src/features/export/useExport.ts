@@ -4,6 +4,7 @@ import { EXPORT_MIME_TYPES, type ExportOptions, exportRun } from '@/core/export/
 import { createSafeFileName } from '@/core/export/names';
 import { WorkbookSizeError } from '@/core/export/workbook';
 import { EngineController } from '@/core/session/EngineController';
+import { RunSession } from '@/core/session/RunSession';
 import type { RunSource } from '@/core/session/RunSource';
 import type { TemporaryFile } from '@/services/files';
 import { useServices } from '@/services/ServicesContext';
@@ -43,7 +44,10 @@ export function useExport(source: RunSource, runName: string): ExportTask {
         setState({ status: 'writing', percent });
       },
     });
-    const file = await files.createTemporaryFile(createSafeFileName(runName, options.format));
+    // All unsaved runs of an experiment have its title, so their files would replace each other.
+    const stem =
+      source instanceof RunSession ? `${runName} ${formatTimestamp(clock.getDate())}` : runName;
+    const file = await files.createTemporaryFile(createSafeFileName(stem, options.format));
     try {
       let sliceStartSeconds = clock.getSeconds();
       for (const bytes of chunks) {
@@ -87,4 +91,10 @@ export function useExport(source: RunSource, runName: string): ExportTask {
   }
 
   return { state, start, cancel };
+}
+
+/** Formats local time as `2027-01-31 14-05-09`, which sorts by name. */
+function formatTimestamp(date: Date): string {
+  const localDate = new Date(date.getTime() - date.getTimezoneOffset() * 60_000);
+  return localDate.toISOString().slice(0, 19).replace('T', ' ').replace(/:/g, '-');
 }

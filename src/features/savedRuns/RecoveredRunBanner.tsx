@@ -17,15 +17,18 @@ import { useRunStore } from './useRunStore';
 export function RecoveredRunBanner({ summary }: { summary: RunSummary }): ReactElement {
   const store = useRunStore();
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
   const [writeError, setWriteError] = useState<string | null>(null);
   const { id, experimentTitle, startedAt, durationSeconds } = summary;
 
   async function saveAndOpenRun(): Promise<void> {
+    setIsSaving(true);
     try {
       await store.labelRun(id, { name: await store.suggestRunName(experimentTitle), note: '' });
     } catch (error) {
       // The draft opens all the same, so that it can be exported from a full phone.
       setWriteError(describeWriteError(error));
+      setIsSaving(false);
     }
     router.navigate(`/run/${id}`);
   }
@@ -42,6 +45,7 @@ export function RecoveredRunBanner({ summary }: { summary: RunSummary }): ReactE
         <View style={styles.actions}>
           <TextButton
             label="Save and open"
+            disabled={isSaving}
             onPress={() => void saveAndOpenRun()}
             style={styles.action}
           />

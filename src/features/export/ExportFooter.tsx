@@ -4,8 +4,8 @@ import { formatQuantity } from './ColumnChecklist';
 import type { ExportFailure, ExportState } from './useExport';
 
 const FAILURE_MESSAGES: Record<ExportFailure, string> = {
-  write: "The file couldn't be written. Free some storage and try again. Your data is safe.",
-  share: "The share sheet didn't open. Try again. Your data is safe.",
+  write: 'The file couldn’t be written. Free some storage and try again. Your data is safe.',
+  share: 'The share sheet didn’t open. Try again. Your data is safe.',
   workbookSize: 'This is too large for an Excel file. Choose fewer columns, or export as CSV.',
 };
 

@@ -116,6 +116,6 @@ it('reports a failed write and discards the file', async () => {
 
   await press(/^Export \d+ rows$/);
 
-  expect(await screen.findByText(/^The file couldn't be written/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The file couldn’t be written/)).toBeOnTheScreen();
   expect(files.openFileCount).toBe(0);
 });

@@ -18,7 +18,7 @@ const ROLE_OPTIONS = [
 
 const ROLE_HINTS: Record<Role, string> = {
   control: 'Open this on a computer in the same Wi-Fi',
-  watch: "Share this with the class. They can't change anything.",
+  watch: 'Share this with the class. They can’t change anything.',
 };
 
 interface ServerDetailsProps {
@@ -87,9 +87,8 @@ export function ServerDetails({
         </View>
         {state.clientCount === 0 && (
           <Text variant="caption" tone="secondaryText">
-            {
-              "Page won't load? School and guest networks often keep devices apart. Turn on this phone's hotspot instead of Wi-Fi and connect the computer to it."
-            }
+            Page won’t load? School and guest networks often keep devices apart. Turn on this
+            phone’s hotspot instead of Wi-Fi and connect the computer to it.
           </Text>
         )}
       </View>

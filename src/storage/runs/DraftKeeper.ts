@@ -22,6 +22,7 @@ export class DraftKeeper {
   private readonly queue = new TaskQueue();
   private readonly writer: RunWriter;
   private savedRevision = EMPTY_REVISION;
+  private lastSave: { runId: number; generation: number } | null = null;
   /** The `getRunVersion` of the last flush that succeeded. */
   private flushedVersion: string;
   private isFlushQueued = false;
@@ -45,6 +46,11 @@ export class DraftKeeper {
     return hasNewContent(revision, this.savedRevision) ? 'unsaved' : 'saved';
   }
 
+  /** Whether a saved run holds an earlier state of the current recording. */
+  get hasSavedCopy(): boolean {
+    return this.lastSave?.generation === this.session.generation;
+  }
+
   /** Follows the session. The returned function flushes, and then offers the draft for recovery. */
   start(): () => void {
     const { session, store, writer } = this;
@@ -62,8 +68,15 @@ export class DraftKeeper {
     const unsubscribeAppState = this.services.appState.subscribe((isInBackground) => {
       if (isInBackground) void this.flush();
     });
+    const unsubscribeDeletions = store.deletions.subscribe((runId) => {
+      if (runId !== this.lastSave?.runId) return;
+      this.lastSave = null;
+      this.savedRevision = EMPTY_REVISION;
+      void this.flush();
+    });
 
     return () => {
+      unsubscribeDeletions();
       unsubscribeSession();
       unsubscribeAppState();
       void this.flush();
@@ -101,6 +114,7 @@ export class DraftKeeper {
       const runId = await this.writer.write(details, options);
       this.writer.detach();
       this.savedRevision = revision;
+      this.lastSave = { runId, generation: this.session.generation };
       this.failure = null;
       this.changes.emit();
       this.store.changes.emit();

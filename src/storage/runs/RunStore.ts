@@ -24,6 +24,8 @@ export type RunKind = 'saved' | 'recovered';
 export class RunStore {
   /** Emits when `listRuns` may have a different result. */
   readonly changes = new Emitter();
+  /** Emits the id of each run that `deleteRun` has deleted. */
+  readonly deletions = new Emitter<number>();
   /** The writers of the runs that are open on a screen. */
   readonly activeWriters = new Set<RunWriter>();
 
@@ -72,8 +74,9 @@ export class RunStore {
     return this.executeChange(sql, [name, note, runId]);
   }
 
-  deleteRun(runId: number): Promise<void> {
-    return this.executeChange('DELETE FROM runs WHERE id = ?', [runId]);
+  async deleteRun(runId: number): Promise<void> {
+    await this.executeChange('DELETE FROM runs WHERE id = ?', [runId]);
+    this.deletions.emit(runId);
   }
 
   async countExperimentRuns(experimentId: string): Promise<number> {

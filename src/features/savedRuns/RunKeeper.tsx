@@ -58,7 +58,11 @@ export function RunKeeper({ session }: { session: RunSession }): ReactElement {
       {exit?.step === 'asking' && (
         <ConfirmSheet
           title="Save this run before you leave?"
-          message={`If you discard it, ${describeContent(session)} will be deleted.`}
+          message={
+            keeper.hasSavedCopy
+              ? 'It has changed since you saved it. If you discard it, only those changes are lost.'
+              : `If you discard it, ${describeContent(session)} will be deleted.`
+          }
           actions={[
             { label: 'Save and leave', onPress: openSaveSheet },
             { label: 'Discard run', variant: 'destructive', onPress: discardRun },

@@ -155,6 +155,30 @@ describe('leaving unsaved data', () => {
     expect(screen.getByText(/discard it, the points that you kept will be/)).toBeOnTheScreen();
   });
 
+  it('says that only the changes are lost when the run was saved before', async () => {
+    const { advance } = await recordAndSave();
+    await press('Back');
+    await press('Play');
+    await advance(1);
+
+    await press('Back');
+
+    expect(screen.getByText(/only those changes are lost/)).toBeOnTheScreen();
+  });
+
+  it('asks again after the saved copy was deleted', async () => {
+    await recordAndSave();
+    await press(/^Options for /);
+    await press('Delete');
+    await press('Delete run');
+    await screen.findByText('No saved runs yet');
+    await press('Back');
+
+    await press('Back');
+
+    expect(screen.getByText(/your measurements will be deleted/)).toBeOnTheScreen();
+  });
+
   it('leaves no draft after Discard', async () => {
     const phone = await recordRun(2);
 

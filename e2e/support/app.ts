@@ -18,7 +18,7 @@ export const test = baseTest.extend<{ failOnPageError: void }>({
 
 export async function openApp(page: Page, path = '/') {
   await page.goto(path, { timeout: FIRST_LOAD_TIMEOUT_MS });
-  await page.locator('#root button').first().waitFor({ timeout: FIRST_LOAD_TIMEOUT_MS });
+  await page.locator('#root button:visible').first().waitFor({ timeout: FIRST_LOAD_TIMEOUT_MS });
 }
 
 /** Selects the scene of the next Play in the simulator panel. */

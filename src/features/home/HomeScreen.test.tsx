@@ -103,3 +103,11 @@ it('leaves no Skia image behind after a spectrogram was opened and closed', asyn
   const getDisposalFlags = () => images.map(({ ref }) => ref.isDeleted());
   await waitFor(() => expect(getDisposalFlags()).toEqual(images.map(() => true)));
 });
+
+it('lies beneath the route that launched the app', async () => {
+  await renderApp('/settings');
+
+  await act(async () => router.back());
+
+  expect(await screen.findByRole('heading', { name: 'Experiments' })).toBeOnTheScreen();
+});

@@ -71,6 +71,6 @@ export const magnetometer = defineExperiment({
       ],
     },
     { title: 'Graph', elements: graphView.elements.filter(({ type }) => type === 'graph') },
-    tableView,
+    { ...tableView, elements: tableView.elements.map((table) => ({ ...table, decimals: 2 })) },
   ],
 });

@@ -1,7 +1,7 @@
 import { getXTicksWithUnit, layoutPlot } from './plotLayout';
 
-function getXLabels(domain, xUnit, width = 326) {
-  const axes = { xAxis: { domain, isLog: false }, yAxis: { domain: [0, 1], isLog: false }, xUnit };
+function getXLabels(domain, xUnit, width = 326, isLog = false) {
+  const axes = { xAxis: { domain, isLog }, yAxis: { domain: [0, 1], isLog: false }, xUnit };
   const layout = layoutPlot(axes, { width, height: 160, fontScale: 1 });
   return getXTicksWithUnit(layout).map(({ label }) => label);
 }
@@ -18,4 +18,8 @@ it.each([
 
 it('uses fewer x ticks where their labels would touch', () => {
   expect(getXLabels([0, 100], 'Hz', 200)).toEqual(['0', '50', '100 Hz']);
+});
+
+it('keeps Hz on a logarithmic axis', () => {
+  expect(getXLabels([20, 3000], 'Hz', 200, true)).toEqual(['100', '1000 Hz']);
 });

@@ -68,7 +68,7 @@ function fitXTicks(axis: Axis, unit: string, width: number): { ticks: Tick[]; un
   const toX = createScale(axis, [0, width]);
   let result = { ticks: [] as Tick[], unit };
   for (const spacing of X_TICK_SPACINGS) {
-    result = applyUnitPrefix(getTicks(axis, Math.max(2, Math.round(width / spacing))), unit);
+    result = applyUnitPrefix(axis, getTicks(axis, Math.max(2, Math.round(width / spacing))), unit);
     if (result.ticks.length < 3) break;
     const [previous, last] = result.ticks.slice(-2);
     // At the right edge, the last label and the unit lie almost entirely left of their tick.

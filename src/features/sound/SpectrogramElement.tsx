@@ -28,7 +28,7 @@ export function SpectrogramElement(props: ElementProps): ReactElement {
   const isEmpty = data.columns.length === 0;
   const title = getElementLabel(element, source.run);
   const layout = layoutPlot({ ...data, xUnit: 's' }, size);
-  const { ticks: yTicks, unit } = applyUnitPrefix(layout.yTicks, data.yUnit);
+  const { ticks: yTicks, unit } = applyUnitPrefix(layout.yAxis, layout.yTicks, data.yUnit);
   return (
     <FigureCard
       title={title}

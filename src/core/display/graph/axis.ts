@@ -68,9 +68,13 @@ export function getTicks({ domain, isLog }: Axis, count: number): Tick[] {
   return values.map((value) => ({ value, label: formatTick(value, step) }));
 }
 
-/** Relabels coarse ticks in Hz as kHz, and fine ticks in s as ms. Tick values do not change. */
-export function applyUnitPrefix(ticks: Tick[], unit: string): { ticks: Tick[]; unit: string } {
-  if (ticks.length < 2) return { ticks, unit };
+/** Relabels coarse ticks in Hz as kHz, and fine ticks in s as ms. Leaves a log axis as it is. */
+export function applyUnitPrefix(
+  axis: Axis,
+  ticks: Tick[],
+  unit: string,
+): { ticks: Tick[]; unit: string } {
+  if (axis.isLog || ticks.length < 2) return { ticks, unit };
   const step = ticks[1].value - ticks[0].value;
   const magnitude = Math.max(-ticks[0].value, ticks[ticks.length - 1].value);
   const relabel = (factor: number): Tick[] =>

@@ -5,6 +5,11 @@ const SLICE_BUDGET_SECONDS = 0.03;
 /** About 10 ms of the costliest loop on the phone's interpreter. */
 const INDICES_PER_SLICE = 2000;
 
+/** A computation that yields between slices of work. */
+export type SlicedTask<Result> = Generator<void, Result, void>;
+/** A computation that yields its completed fraction after each slice of work. */
+export type ProgressTask<Result> = Generator<number, Result, void>;
+
 /**
  * Runs a generator without blocking the thread. Resolves to its result, or to `null` if `signal`
  * is aborted first. `onProgress` receives the latest yielded value before each pause.
@@ -38,7 +43,7 @@ export function runToCompletion<Result>(task: Generator<unknown, Result, void>):
 export function* forEachSlice(
   count: number,
   processRange: (startIndex: number, endIndex: number) => void,
-): Generator<void, void, void> {
+): SlicedTask<void> {
   for (let startIndex = 0; startIndex < count; startIndex += INDICES_PER_SLICE) {
     processRange(startIndex, Math.min(count, startIndex + INDICES_PER_SLICE));
     yield;

@@ -1,6 +1,6 @@
 import { getTransformSize, transformReal } from '../signal/transform';
-import { forEachSlice } from '../common/slices';
-import type { Points, Sliced } from './types';
+import { forEachSlice, type SlicedTask } from '../common/slices';
+import type { Points } from './types';
 
 /** Resolves up to 8,192 cycles, and takes less than one tick on the phone's interpreter. */
 const MAX_TRANSFORM_SIZE = 32_768;
@@ -8,7 +8,7 @@ const MAX_TRANSFORM_SIZE = 32_768;
 const FILLED_FRACTION = 0.5;
 
 /** Estimates the cycles within the x range from the spectrum's peak. x may be unevenly spaced. */
-export function* countCycles({ x, y, minX, maxX, meanY }: Points): Sliced<number> {
+export function* countCycles({ x, y, minX, maxX, meanY }: Points): SlicedTask<number> {
   const size = Math.min(MAX_TRANSFORM_SIZE, getTransformSize(4 * x.length));
   const cells = new Float64Array(size);
   const cellsPerX = (size * FILLED_FRACTION) / (maxX - minX);

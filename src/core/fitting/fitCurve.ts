@@ -1,13 +1,17 @@
 import { fitNonlinear } from './fitNonlinear';
 import { LinearFit } from './LinearFit';
-import { forEachSlice } from '../common/slices';
-import type { FitModel, FitResult, FittedCurve, LinearModel, Points, Sliced } from './types';
+import { forEachSlice, type SlicedTask } from '../common/slices';
+import type { FitModel, FitResult, FittedCurve, LinearModel, Points } from './types';
 
 /**
  * Fits `model` by least squares to the points (`x[i]`, `y[i]`), which may be in any order and are
  * skipped where not finite. Yields between slices of work; to cancel, stop iterating.
  */
-export function* fitCurve(model: FitModel, x: Float64Array, y: Float64Array): Sliced<FitResult> {
+export function* fitCurve(
+  model: FitModel,
+  x: Float64Array,
+  y: Float64Array,
+): SlicedTask<FitResult> {
   const count = Math.min(x.length, y.length);
   const points = yield* collectFinitePoints(x, y, count);
   const pointCount = points.x.length;
@@ -49,13 +53,13 @@ export function* fitCurve(model: FitModel, x: Float64Array, y: Float64Array): Sl
   };
 }
 
-function* fitLinear(model: LinearModel, { x, y }: Points): Sliced<FittedCurve | null> {
+function* fitLinear(model: LinearModel, { x, y }: Points): SlicedTask<FittedCurve | null> {
   const fit = new LinearFit(model);
   yield* forEachSlice(x.length, (start, end) => fit.addPoints(x, y, start, end));
   return fit.solve();
 }
 
-function* collectFinitePoints(x: Float64Array, y: Float64Array, count: number): Sliced<Points> {
+function* collectFinitePoints(x: Float64Array, y: Float64Array, count: number): SlicedTask<Points> {
   const finiteX = new Float64Array(count);
   const finiteY = new Float64Array(count);
   let pointCount = 0;

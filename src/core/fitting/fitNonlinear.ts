@@ -1,7 +1,7 @@
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
 import { getStandardErrors, LeastSquares, type LeastSquaresSolution } from './LeastSquares';
-import { forEachSlice } from '../common/slices';
-import type { Estimate, FittedCurve, NonlinearCurve, Points, Sliced } from './types';
+import { forEachSlice, type SlicedTask } from '../common/slices';
+import type { Estimate, FittedCurve, NonlinearCurve, Points } from './types';
 
 /** The search runs on at most this many points; all points then refine its result. */
 const SEARCH_POINT_COUNT = 500;
@@ -22,7 +22,10 @@ interface Subset {
 }
 
 /** Returns `null` if the fit does not converge, or describes only noise. */
-export function* fitNonlinear(curve: NonlinearCurve, points: Points): Sliced<FittedCurve | null> {
+export function* fitNonlinear(
+  curve: NonlinearCurve,
+  points: Points,
+): SlicedTask<FittedCurve | null> {
   const scaleY = Math.sqrt(points.totalSumOfSquares / points.x.length);
   if (!(scaleY > 0 && points.maxX > points.minX)) return null;
   const subset = selectSubset(points, scaleY);
@@ -57,7 +60,7 @@ function selectSubset({ x, y }: Points, scaleY: number): Subset {
 }
 
 /** Solves the linear coefficients for each candidate shape, and returns the best combination. */
-function* findStartingValues(curve: NonlinearCurve, { x, y }: Subset): Sliced<number[] | null> {
+function* findStartingValues(curve: NonlinearCurve, { x, y }: Subset): SlicedTask<number[] | null> {
   let bestCoefficients: number[] | null = null;
   let lowestSumOfSquares = Infinity;
   for (const shape of yield* curve.listShapes()) {
@@ -83,7 +86,7 @@ function* searchMinimum(
   curve: NonlinearCurve,
   subset: Subset,
   start: number[],
-): Sliced<number[] | null> {
+): SlicedTask<number[] | null> {
   const gradient = new Float64Array(start.length);
   const createFunction = (values: number[]) => (x: number) => curve.evaluate(x, values, gradient);
   const jacobianFunction = (values: number[]) => (x: number) => {
@@ -120,7 +123,7 @@ function* computeGaussNewtonStep(
   curve: NonlinearCurve,
   { x, y }: Points,
   coefficients: number[],
-): Sliced<LeastSquaresSolution | null> {
+): SlicedTask<LeastSquaresSolution | null> {
   const gradient = new Float64Array(coefficients.length);
   const leastSquares = new LeastSquares(coefficients.length);
   yield* forEachSlice(x.length, (startIndex, endIndex) => {

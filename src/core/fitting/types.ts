@@ -1,8 +1,7 @@
+import type { SlicedTask } from '../common/slices';
+
 export type FitModelId =
   'line' | 'proportional' | 'parabola' | 'exponential' | 'powerLaw' | 'dampedSine';
-
-/** A computation that yields between slices of work. */
-export type Sliced<Result> = Generator<void, Result, void>;
 
 /** Finite points in any order, with their statistics. */
 export interface Points {
@@ -24,7 +23,7 @@ export interface NonlinearCurve {
   linearCount: number;
   evaluate: EvaluateCurve;
   /** Returns candidate starting values of the shape coefficients. */
-  listShapes(): Sliced<number[][]>;
+  listShapes(): SlicedTask<number[][]>;
   /** Converts the coefficients to the model's parameters. */
   toParameters(coefficients: number[]): number[];
 }

@@ -1,8 +1,9 @@
 import { Series } from '../buffers/Series';
+import type { SlicedTask } from '../common/slices';
 import { decimateTrace, type Points, type Range } from '../display/graph/decimateTrace';
 import type { Trace } from '../display/graph/traces';
 import { fitCurve } from '../fitting/fitCurve';
-import type { FitFailure, FitModel, FitSuccess, Sliced } from '../fitting/types';
+import type { FitFailure, FitModel, FitSuccess } from '../fitting/types';
 import { selectPoints } from './rangeStatistics';
 
 const RESIDUAL_COLUMN_COUNT = 300;
@@ -19,7 +20,7 @@ export function* fitRange(
   model: FitModel,
   trace: Trace,
   range: Range,
-): Sliced<RangeFit | FitFailure> {
+): SlicedTask<RangeFit | FitFailure> {
   const { x, y } = yield* selectPoints(trace, range);
   const result = yield* fitCurve(model, x, y);
   if (result.status !== 'converged') return result;

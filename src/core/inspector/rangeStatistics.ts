@@ -1,8 +1,7 @@
 import { findFirstAbove, findFirstAtOrAbove } from '../common/binarySearch';
 import type { Range } from '../display/graph/decimateTrace';
 import type { Trace } from '../display/graph/traces';
-import { forEachSlice } from '../common/slices';
-import type { Sliced } from '../fitting/types';
+import { forEachSlice, type SlicedTask } from '../common/slices';
 
 export interface SelectedPoints {
   x: Float64Array;
@@ -20,7 +19,7 @@ export interface RangeStatistics {
 }
 
 /** Returns the samples of `trace` whose x is within the closed `range`. */
-export function* selectPoints(trace: Trace, [minX, maxX]: Range): Sliced<SelectedPoints> {
+export function* selectPoints(trace: Trace, [minX, maxX]: Range): SlicedTask<SelectedPoints> {
   const { startIndex, endIndex } = trace;
   // Views stay valid while a live run goes on between the slices.
   const yValues = trace.y.getRange(startIndex, endIndex);
@@ -44,7 +43,7 @@ export function* selectPoints(trace: Trace, [minX, maxX]: Range): Sliced<Selecte
   return { x: x.subarray(0, count), y: y.subarray(0, count) };
 }
 
-export function* computeRangeStatistics(trace: Trace, range: Range): Sliced<RangeStatistics> {
+export function* computeRangeStatistics(trace: Trace, range: Range): SlicedTask<RangeStatistics> {
   const { x, y } = yield* selectPoints(trace, range);
   let count = 0;
   let mean = 0;

@@ -1,6 +1,7 @@
 import { isTimedBuffer, type TimedBuffer } from '../buffers/DataBuffer';
 import { getBuffer, type RunData } from '../buffers/RunData';
 import { findFirstAbove, findFirstAtOrAbove } from '../common/binarySearch';
+import type { ProgressTask } from '../common/slices';
 import type { Range } from '../display/graph/decimateTrace';
 import { Engine } from '../engine/Engine';
 import type { SampleBatch } from '../engine/SampleBatch';
@@ -39,10 +40,7 @@ export function getRetainedRange(run: RunData): Range {
  * Computes a new run from the samples of `run` within `range`, with the same control values. Its
  * time starts at 0 at the start of the range. Yields the fraction that is done.
  */
-export function* reanalyzeRun(
-  run: RunData,
-  [startTime, endTime]: Range,
-): Generator<number, Engine, void> {
+export function* reanalyzeRun(run: RunData, [startTime, endTime]: Range): ProgressTask<Engine> {
   const engine = new Engine(run.experiment);
   engine.copyStaticValues(run);
   const inputs = listRecordedInputs(run);

@@ -1,4 +1,5 @@
 import { Unzip, type UnzipFileInfo, UnzipInflate } from 'fflate';
+import type { ProgressTask } from '../common/slices';
 import { listEntries } from '../sharing/extractExperimentEntry';
 import { REFUSALS } from '../sharing/refusals';
 import { isMetadataFile } from './metadata';
@@ -8,7 +9,6 @@ import {
   RECORDING_REFUSALS,
   RecordingError,
 } from './refusals';
-import type { SlicedTask } from './types';
 
 /** Deflate expands at most 1032-fold, so one chunk gives at most 8 MB. */
 const ZIP_CHUNK_BYTES = 8192;
@@ -33,7 +33,7 @@ export function isWorkbook(entries: readonly UnzipFileInfo[]): boolean {
 export function* inflateTables(
   zipBytes: Uint8Array,
   createConsumer: (path: string) => ChunkConsumer,
-): SlicedTask<void> {
+): ProgressTask<void> {
   const pendingSizes = new Map(selectTables(zipBytes).map((e) => [e.name, e.originalSize]));
   /** Consumers run outside fflate's callbacks, which would report their errors as its own. */
   const actions: (() => void)[] = [];

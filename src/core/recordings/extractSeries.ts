@@ -1,6 +1,5 @@
-import { forEachSlice } from '../common/slices';
+import { forEachSlice, type SlicedTask } from '../common/slices';
 import type { InputKind } from '../experiment/inputKinds';
-import type { Sliced } from '../fitting/types';
 import { findQuantity } from './quantities';
 import type {
   ColumnMapping,
@@ -45,7 +44,7 @@ export interface MappedRecording {
 export function* extractSeries(
   recording: Recording,
   mapping: ColumnMapping,
-): Sliced<MappedRecording> {
+): SlicedTask<MappedRecording> {
   const series: SensorSeries[] = [];
   const absoluteSeries: SensorSeries[] = [];
   const problems: MappedRecording['problems'] = new Map();
@@ -119,7 +118,7 @@ function* createSeries(
   timeColumn: RecordingColumn,
   columns: readonly RecordingColumn[],
   mapping: ColumnMapping,
-): Sliced<SensorSeries> {
+): SlicedTask<SensorSeries> {
   const timeFactor = getFactor(mapping.get(timeColumn));
   const allTimes = timeColumn.isClockTime
     ? yield* unwrapClock(timeColumn.values)
@@ -158,7 +157,7 @@ function* findSampleRows(
   columns: readonly RecordingColumn[],
   timeCount: number,
   mapping: ColumnMapping,
-): Sliced<Uint8Array> {
+): SlicedTask<Uint8Array> {
   const hasSample = new Uint8Array(Math.max(timeCount, ...columns.map((c) => c.values.length)));
   // A camera frame without a value is still a sample: grey has no hue.
   if (kind === 'camera') return hasSample.fill(1);
@@ -178,7 +177,7 @@ function* findSampleRows(
 }
 
 /** A time of day starts again at midnight, and minutes without hours do so on the hour. */
-function* unwrapClock(times: Float64Array): Sliced<Float64Array> {
+function* unwrapClock(times: Float64Array): SlicedTask<Float64Array> {
   const unwrapped = new Float64Array(times.length);
   let offset = 0;
   let previousTime = NaN;
@@ -206,7 +205,7 @@ function* gatherValues(
   rowIndices: Uint32Array,
   factor: number,
   minValue = -Infinity,
-): Sliced<Float64Array> {
+): SlicedTask<Float64Array> {
   const gathered = new Float64Array(rowIndices.length);
   yield* forEachSlice(rowIndices.length, (start, end) => {
     for (let i = start; i < end; i++) {

@@ -1,10 +1,10 @@
 import { findFirstAbove } from '../common/binarySearch';
+import type { ProgressTask } from '../common/slices';
 import type { Engine } from '../engine/Engine';
 import { MAX_BUFFER_LENGTH } from '../experiment/schema';
 import type { SensorSeries } from './extractSeries';
 import type { InputFeeds } from './matchInputs';
 import { RecordingError } from './refusals';
-import type { SlicedTask } from './types';
 
 const SLICE_SECONDS = 1;
 
@@ -13,7 +13,7 @@ export function* feedEngine(
   engine: Engine,
   feeds: InputFeeds,
   pauseTimes: readonly number[],
-): SlicedTask<void> {
+): ProgressTask<void> {
   const cursors = [...feeds].map(([inputId, series]) => ({ inputId, series, index: 0 }));
   const getNextTime = (): number =>
     Math.min(...cursors.map(({ series, index }) => series.times[index] ?? Infinity));

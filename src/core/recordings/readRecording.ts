@@ -1,3 +1,4 @@
+import type { ProgressTask } from '../common/slices';
 import { isZip } from '../sharing/extractExperimentEntry';
 import { type ChunkConsumer, inflateTables } from './archive';
 import { isMetadataFile, MAX_METADATA_BYTES, readMetadata } from './metadata';
@@ -8,12 +9,12 @@ import {
   RecordingError,
 } from './refusals';
 import { TableReader } from './TableReader';
-import type { Recording, RecordingFile, SlicedTask } from './types';
+import type { Recording, RecordingFile } from './types';
 
 const CHUNK_BYTES = 32_768;
 
 /** Reads CSV and TSV files and zips of them. Throws a `RecordingError` for a bad file. */
-export function* readRecording(files: readonly RecordingFile[]): SlicedTask<Recording> {
+export function* readRecording(files: readonly RecordingFile[]): ProgressTask<Recording> {
   const builder = new RecordingBuilder();
   for (const [index, file] of files.entries()) {
     if (file.bytes.length > MAX_RECORDING_BYTES) {
@@ -25,7 +26,7 @@ export function* readRecording(files: readonly RecordingFile[]): SlicedTask<Reco
   return builder.recording;
 }
 
-function* readText({ name, bytes }: RecordingFile, builder: RecordingBuilder): SlicedTask<void> {
+function* readText({ name, bytes }: RecordingFile, builder: RecordingBuilder): ProgressTask<void> {
   const consumer = builder.createConsumer(name);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     consumer.push(bytes.subarray(offset, offset + CHUNK_BYTES));
@@ -35,7 +36,7 @@ function* readText({ name, bytes }: RecordingFile, builder: RecordingBuilder): S
 }
 
 /** A zip may also hold tables without measurements, so only the lack of any is an error. */
-function* readZip({ bytes }: RecordingFile, builder: RecordingBuilder): SlicedTask<void> {
+function* readZip({ bytes }: RecordingFile, builder: RecordingBuilder): ProgressTask<void> {
   const errors = new Map<string, RecordingError>();
   const tableCount = builder.recording.tables.length;
   yield* inflateTables(bytes, (path) => {

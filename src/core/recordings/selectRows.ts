@@ -1,5 +1,4 @@
-import { forEachSlice } from '../common/slices';
-import type { Sliced } from '../fitting/types';
+import { forEachSlice, type SlicedTask } from '../common/slices';
 import type { RowIssue } from './types';
 
 export interface RowSelection {
@@ -13,7 +12,7 @@ export function* selectRows(
   times: Float64Array,
   hasSample: Uint8Array,
   firstRowNumber: number,
-): Sliced<RowSelection> {
+): SlicedTask<RowSelection> {
   const issues = new Map<string, RowIssue>();
   function skipRow(rowIndex: number, reason: string): void {
     const issue = issues.get(reason);

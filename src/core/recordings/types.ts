@@ -58,6 +58,3 @@ export interface ColumnRole {
 
 /** A column without an entry is not used. */
 export type ColumnMapping = ReadonlyMap<RecordingColumn, ColumnRole>;
-
-/** Long work in slices: yields the completed fraction after each one. */
-export type SlicedTask<Result> = Generator<number, Result, void>;

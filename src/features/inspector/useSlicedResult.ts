@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { runInSlices } from '@/core/common/slices';
-import type { Sliced } from '@/core/fitting/types';
+import { runInSlices, type SlicedTask } from '@/core/common/slices';
 import { useServices } from '@/services/ServicesContext';
 
 interface SlicedResult<Result> {
@@ -12,7 +11,7 @@ interface SlicedResult<Result> {
 /** Runs `createTask` in slices whenever `key` changes. A `null` key cancels and runs nothing. */
 export function useSlicedResult<Result>(
   key: string | null,
-  createTask: () => Sliced<Result>,
+  createTask: () => SlicedTask<Result>,
 ): SlicedResult<Result> {
   const { clock } = useServices();
   const [finished, setFinished] = useState<{ key: string; result: Result } | null>(null);

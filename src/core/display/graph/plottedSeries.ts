@@ -1,5 +1,6 @@
 import { getBuffer, type RunData } from '../../buffers/RunData';
 import type { Series } from '../../buffers/Series';
+import type { SlicedTask } from '../../common/slices';
 import { getExtremaSummary } from './ExtremaSummary';
 
 /** A few milliseconds of work on a phone. */
@@ -18,7 +19,7 @@ export function listPlottedSeries(run: Pick<RunData, 'experiment' | 'buffers'>):
 }
 
 /** Builds the summaries of a loaded run in slices, which its first draw would build in one task. */
-export function* summarizeRun(run: RunData): Generator<void, void, void> {
+export function* summarizeRun(run: RunData): SlicedTask<void> {
   for (const series of listPlottedSeries(run)) {
     for (let index = series.startIndex; index < series.endIndex; index += SLICE_LENGTH) {
       getExtremaSummary(series, Math.min(series.endIndex, index + SLICE_LENGTH));

@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/numbers';
 import { createScale } from '@/core/display/graph/axis';
 import type { GraphData, GraphSeries } from '@/core/display/graph/GraphModel';
 import { formatTitleUnit, shortenSeriesName } from '@/core/display/readouts';
@@ -128,7 +129,7 @@ export class GraphWidget implements Widget {
   private stepCursor(fraction: number): void {
     const width = this.plot.layout?.width ?? 0;
     const x = (this.cursor?.[0] ?? width / 2) + fraction * width;
-    this.plot.moveCursor(Math.min(width, Math.max(0, x)));
+    this.plot.moveCursor(clamp(x, 0, width));
   }
 
   /** Halves the x range around the cursor, or else around the middle. */

@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/numbers';
 import { formatNumber } from '@/core/display/formatNumber';
 import { type Axis, createScale } from '@/core/display/graph/axis';
 import type { Points } from '@/core/display/graph/decimateTrace';
@@ -48,6 +49,6 @@ function findNearestPoint(
 
 function formatReading(value: number, { domain, isLog }: Axis, unit: string): string {
   const span = isLog ? value : domain[1] - domain[0];
-  const decimals = Math.min(12, Math.max(0, Math.ceil(-Math.log10(span * RESOLUTION))));
+  const decimals = clamp(Math.ceil(-Math.log10(span * RESOLUTION)), 0, 12);
   return `${formatNumber(value, decimals)} ${unit}`.trim();
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../common/numbers';
 import type { SampleBatch } from '../engine/SampleBatch';
 import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
 import type { InputDefinition } from '../experiment/schema';
@@ -21,7 +22,7 @@ export function getMeasuredArea(
   if (Number.isNaN(percent)) {
     return { isRow, sizePercent: isRow ? MAX_REGION_PERCENT : DEFAULT_REGION_PERCENT };
   }
-  const sizePercent = Math.min(MAX_REGION_PERCENT, Math.max(MIN_REGION_PERCENT, percent));
+  const sizePercent = clamp(percent, MIN_REGION_PERCENT, MAX_REGION_PERCENT);
   return { isRow, sizePercent };
 }
 

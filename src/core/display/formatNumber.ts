@@ -1,3 +1,4 @@
+import { clamp } from '../common/numbers';
 import { parseConstant } from '../experiment/operands';
 
 export const NO_VALUE = '—';
@@ -42,7 +43,7 @@ export interface MeasurementText {
  */
 export function formatMeasurement(value: number, uncertainty: number): MeasurementText {
   const [mantissa, exponent] = uncertainty.toExponential(1).split('e').map(Number);
-  const decimals = Math.min(MAX_DECIMALS, Math.max(0, (mantissa < 3 ? 1 : 0) - exponent));
+  const decimals = clamp((mantissa < 3 ? 1 : 0) - exponent, 0, MAX_DECIMALS);
   return {
     value: formatNumber(value, decimals),
     uncertainty: formatNumber(Math.max(uncertainty, 10 ** -decimals), decimals),

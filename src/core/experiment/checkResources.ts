@@ -1,3 +1,4 @@
+import { getSum } from '../common/numbers';
 import { type FormulaNode, parseFormula } from '../formula/parseFormula';
 import { findOperation } from '../operations/registry';
 import type { BufferInfo, ExperimentPlan, PlannedStep, ValidationIssue } from './plan';
@@ -90,7 +91,9 @@ function getWindowLength(step: PlannedStep, clock: BufferInfo): number {
   const sampleCount = getNumberParameter(step, 'sampleCount');
   const windowSeconds = getNumberParameter(step, 'windowSeconds');
   const transformLength = Math.min(clock.maxLength || DEFAULT_ARRAY_LENGTH, MAX_TRANSFORM_LENGTH);
-  return sampleCount || windowSeconds * clock.rateHz || (hasArrayOutput(step) ? transformLength : 0);
+  return (
+    sampleCount || windowSeconds * clock.rateHz || (hasArrayOutput(step) ? transformLength : 0)
+  );
 }
 
 function hasArrayOutput({ plan }: PlannedStep): boolean {
@@ -112,8 +115,4 @@ function countPasses({ definition }: PlannedStep): number {
 
 function countNodes(node: FormulaNode): number {
   return node.type === 'call' ? 1 + getSum(node.arguments.map(countNodes)) : 1;
-}
-
-function getSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }

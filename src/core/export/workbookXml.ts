@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { clamp } from '../common/numbers';
 import { encodeWorksheetRows, getColumnName } from './encodeWorksheetRows';
 import { toPrintableLine } from './names';
 import { type Chunk, formatRowBatches, type Table } from './table';
@@ -84,7 +85,7 @@ export function* encodeWorksheet(table: Table): Generator<Chunk<Uint8Array>> {
 function formatWorksheetHead(headers: readonly string[]): string {
   if (headers.length === 0) return '<sheetData>';
   const columns = headers.map((header, index) => {
-    const width = Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, header.length + 2));
+    const width = clamp(header.length + 2, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
     return `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
   });
   const cells = headers.map(

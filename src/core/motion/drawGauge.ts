@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { clamp } from '../common/numbers';
 import { formatNumber } from '../display/formatNumber';
 import {
   createLabel,
@@ -81,7 +82,7 @@ function getDomain(value: number, { min, max }: GaugeOptions): number[] {
   const isRangeUsable = max - min >= MIN_SPAN && min >= -MAX_LIMIT && max <= MAX_LIMIT;
   const [start, end] = isRangeUsable ? [min, max] : [0, 1];
   if (!Number.isFinite(value) || (value >= start && value <= end)) return [start, end];
-  const limitedValue = Math.min(MAX_LIMIT, Math.max(-MAX_LIMIT, value));
+  const limitedValue = clamp(value, -MAX_LIMIT, MAX_LIMIT);
   return scaleLinear()
     .domain([Math.min(start, limitedValue), Math.max(end, limitedValue)])
     .nice(MAJOR_TICK_COUNT)

@@ -1,3 +1,4 @@
+import { clamp } from '../common/numbers';
 import { combineVectors, normalizeVector, type Samples, type Vector } from './axes';
 import { type ExpectedExtremum, type Extremum, measureExtremum } from './measureExtremum';
 
@@ -101,7 +102,7 @@ export class ExtremumTracker {
     const timeError = extremum.time - this.time;
     const amplitudeError = Math.log(extremum.amplitude) - this.logAmplitude;
     const error = Math.hypot((2 * Math.PI * timeError) / this.periodSeconds, amplitudeError);
-    const scatter = Math.min(MAX_SCATTER, Math.max(MIN_SCATTER, Math.sqrt(this.meanSquareError)));
+    const scatter = clamp(Math.sqrt(this.meanSquareError), MIN_SCATTER, MAX_SCATTER);
     const isExpected = error <= TOLERANCE_PER_SCATTER * scatter;
     if (!(isExpected && extremum.varianceShare >= MIN_VARIANCE_SHARE)) return false;
 

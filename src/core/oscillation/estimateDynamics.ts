@@ -1,3 +1,4 @@
+import { getMedian } from '../common/numbers';
 import type { Samples } from './axes';
 import { type Dynamics, ExtremumTracker, MAX_SCATTER } from './ExtremumTracker';
 import type { Extremum } from './measureExtremum';
@@ -37,9 +38,4 @@ export function estimateDynamics(
     logAmplitudeStep,
     scatter: Math.min(MAX_SCATTER, SCATTER_PER_MEDIAN_DEVIATION * getMedian(deviations)),
   };
-}
-
-function getMedian(values: number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }

@@ -1,3 +1,4 @@
+import { getMedian } from '../common/numbers';
 import type { RecordingColumn } from './types';
 
 /** Number of evenly spaced rows from which a typical value is taken. */
@@ -6,7 +7,7 @@ const PROBE_COUNT = 200;
 /** Returns the median length of the vector that `columns` form, or NaN without a complete row. */
 export function getTypicalMagnitude(columns: readonly RecordingColumn[]): number {
   const rowCount = columns[0].values.length;
-  return findMedian(rowCount, (i) => Math.hypot(...columns.map(({ values }) => values[i])));
+  return estimateMedian(rowCount, (i) => Math.hypot(...columns.map(({ values }) => values[i])));
 }
 
 /** Returns the only unit in which a time column makes sense, or `null` if there are several. */
@@ -18,7 +19,7 @@ export function inferTimeUnit(column: RecordingColumn): string | null {
     (_, index) => typicalTime >= 1e9 * 1000 ** index && typicalTime < 4e9 * 1000 ** index,
   );
   if (epochUnit) return epochUnit;
-  const typicalStep = findMedian(values.length - 1, (i) => Math.abs(values[i + 1] - values[i]));
+  const typicalStep = estimateMedian(values.length - 1, (i) => Math.abs(values[i + 1] - values[i]));
   return typicalStep > 1.5 ? null : 's';
 }
 
@@ -29,10 +30,10 @@ export function inferPressureUnit(column: RecordingColumn): string | null {
   return units.find(([, scale]) => pressure > 300 * scale && pressure < 1100 * scale)?.[0] ?? null;
 }
 
-function findMedian(rowCount: number, getValue: (rowIndex: number) => number): number {
+function estimateMedian(rowCount: number, getValue: (rowIndex: number) => number): number {
   const probeCount = Math.min(rowCount, PROBE_COUNT);
   const values = Array.from({ length: probeCount }, (_, index) =>
     getValue(Math.floor((index * rowCount) / probeCount)),
   ).filter(Number.isFinite);
-  return values.sort((a, b) => a - b)[values.length >> 1] ?? NaN;
+  return getMedian(values);
 }

@@ -1,3 +1,5 @@
+import { getMedian } from '../common/numbers';
+
 const BACKGROUND_SAMPLE_COUNT = 41;
 
 /** Returns the index of the largest value from `startIndex` up to `endIndex`, or -1. */
@@ -37,5 +39,5 @@ export function getLocalBackground(values: Float64Array, index: number, radius: 
   for (let i = startIndex; i < endIndex; i += stride) {
     if (!Number.isNaN(values[i])) neighbors.push(values[i]);
   }
-  return neighbors.sort((a, b) => a - b)[neighbors.length >> 1];
+  return getMedian(neighbors);
 }

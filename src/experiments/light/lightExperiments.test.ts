@@ -1,4 +1,5 @@
 import convert from 'color-convert';
+import { getMedian } from '@/core/common/numbers';
 import { runScene } from '@dev/simulation/runScene';
 import {
   CARD_COLORS,
@@ -93,8 +94,8 @@ describe('brightness-stopwatch', () => {
   it('has at most a third of the error of the first frame past the threshold', () => {
     const trials = Array.from({ length: 21 }, (_, seed) => measureStopwatchErrors(seed));
 
-    const getMedian = (key) => trials.map((trial) => trial[key]).sort((a, b) => a - b)[10];
-    expect(getMedian('builtInError')).toBeLessThan(getMedian('firstFrameError') / 3);
+    const getMedianError = (key) => getMedian(trials.map((trial) => trial[key]));
+    expect(getMedianError('builtInError')).toBeLessThan(getMedianError('firstFrameError') / 3);
   });
 
   it.each([

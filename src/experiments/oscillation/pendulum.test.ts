@@ -1,3 +1,4 @@
+import { getMedian } from '@/core/common/numbers';
 import { Random } from '@dev/simulation/Random';
 import { runScene } from '@dev/simulation/runScene';
 import { GRAVITY } from '@dev/simulation/scenes/oscillation/handling';
@@ -39,7 +40,7 @@ describe('swings of 0.25 to 1.5 m and 5° to 30° in any orientation', () => {
   });
 
   it('has a median error of at most 0.03 %', () => {
-    expect([...errors].sort((a, b) => a - b)[15]).toBeLessThanOrEqual(0.0003);
+    expect(getMedian(errors)).toBeLessThanOrEqual(0.0003);
   });
 });
 

@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/numbers';
 import { appendUnit } from '@/core/display/formatNumber';
 import {
   applyUnitPrefix,
@@ -42,7 +43,7 @@ export function layoutPlot(
 ): PlotLayout {
   const labelScale = Math.min(size.fontScale, 1.4);
   const height = Math.max(1, size.height - TOP_MARGIN - LABEL_GAP - LABEL_HEIGHT * labelScale);
-  const yTickCount = Math.min(8, Math.max(4, Math.round(height / 52))) / labelScale;
+  const yTickCount = clamp(Math.round(height / 52), 4, 8) / labelScale;
   const labelLengths = getTicks(axes.yAxis, yTickCount).map(({ label }) => label.length);
   const labelLength = Math.max(MIN_LABEL_LENGTH, ...labelLengths) + (hasEqualAxes ? 1 : 0);
   const left = Math.round(labelLength * CHARACTER_WIDTH * labelScale) + LABEL_GAP;

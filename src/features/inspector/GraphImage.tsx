@@ -1,5 +1,6 @@
 import { Fill, Group, Path, Rect, type SkFont, Text } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { getSum } from '@/core/common/numbers';
 import { createScale } from '@/core/display/graph/axis';
 import type { GraphData } from '@/core/display/graph/GraphModel';
 import type { ViewElement } from '@/core/experiment/elementSchema';
@@ -53,7 +54,7 @@ export function GraphImage({
   const toX = createScale(layout.xAxis, [0, width]);
   const toY = createScale(layout.yAxis, [height, 0]);
   const measureLabel = (text: string): number =>
-    fonts.label.getGlyphWidths(fonts.label.getGlyphIDs(text)).reduce((sum, w) => sum + w, 0);
+    getSum(fonts.label.getGlyphWidths(fonts.label.getGlyphIDs(text)));
   /** `anchor` is the fraction of the text's width that lies left of `x`. */
   const renderLabel = (text: string, x: number, y: number, anchor = 0): ReactElement => (
     <Text

@@ -1,5 +1,6 @@
 import { Circle, Group, Rect, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { clamp } from '@/core/common/numbers';
 import { createScale } from '@/core/display/graph/axis';
 import { createTracePaths, type PlotFrame } from '@/core/display/graph/tracePath';
 import type { Sample } from '@/core/inspector/cursors';
@@ -26,7 +27,7 @@ export function CursorOverlay({
   const positions = cursors
     .map(({ x, y }) => ({ x: toX(x), y: toY(y) }))
     .filter(({ x }) => Number.isFinite(x));
-  const edges = positions.map(({ x }) => Math.max(0, Math.min(width, x)));
+  const edges = positions.map(({ x }) => clamp(x, 0, width));
   return (
     <Group color={palette.accent}>
       {edges.length === 2 && (
@@ -42,7 +43,7 @@ export function CursorOverlay({
         <Group key={index}>
           <Rect x={x - 0.75} y={0} width={1.5} height={height} />
           <RoundedRect
-            x={Math.max(-4, Math.min(width + 4 - HANDLE_WIDTH, x - HANDLE_WIDTH / 2))}
+            x={clamp(x - HANDLE_WIDTH / 2, -4, width + 4 - HANDLE_WIDTH)}
             y={height - HANDLE_HEIGHT - 4}
             width={HANDLE_WIDTH}
             height={HANDLE_HEIGHT}

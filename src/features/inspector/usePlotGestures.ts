@@ -6,6 +6,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { clamp } from '@/core/common/numbers';
 import { createScale } from '@/core/display/graph/axis';
 import type { Sample } from '@/core/inspector/cursors';
 import type { ViewportAction } from '@/core/inspector/viewport';
@@ -29,10 +30,7 @@ export function usePlotGestures(options: PlotGestureOptions): ComposedGesture {
   const draggedIndex = useRef(0);
 
   function moveCursor(pointerX: number): void {
-    onMoveCursor(
-      draggedIndex.current,
-      toX.invert(Math.max(left, Math.min(left + width, pointerX))),
-    );
+    onMoveCursor(draggedIndex.current, toX.invert(clamp(pointerX, left, left + width)));
   }
 
   const pan = usePanGesture({

@@ -1,6 +1,7 @@
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import { clamp } from '@/core/common/numbers';
 import { getElementLabel } from '@/core/display/readouts';
 import { drawElement } from '@/core/motion/drawElement';
 import type { ColorToken, Shape } from '@/core/motion/drawing';
@@ -24,7 +25,7 @@ export function DrawingCard(props: ElementProps): ReactElement {
   const title = getElementLabel(element, source.run);
   const { width, height, shapes, description } = drawElement(element, source.run);
   const availableHeight = (useContext(ViewHeightContext) || Infinity) - FRAME_HEIGHT;
-  const maxHeight = Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, availableHeight));
+  const maxHeight = clamp(availableHeight, MIN_HEIGHT, MAX_HEIGHT);
   const aspectRatio = width / height;
   return (
     <FigureCard title={title} caption={element.caption}>

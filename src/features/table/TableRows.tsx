@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useContext } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getSum } from '@/core/common/numbers';
 import type { TableColumn } from '@/core/display/tableData';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -35,7 +36,7 @@ export function TableRows({ columns, rowIndices, onDeleteRow }: TableRowsProps):
   const numberWidth = Math.max(2, String(lastIndex + 1).length) * CHARACTER_WIDTH * textScale;
   const minWidths = columns.map((column) => getMinWidth(column, lastIndex) * textScale);
   const fixedWidth = numberWidth + (onDeleteRow ? MIN_TOUCH_SIZE : 0);
-  const minColumnsWidth = minWidths.reduce((sum, minWidth) => sum + minWidth, 0);
+  const minColumnsWidth = getSum(minWidths);
   const width = Math.max(availableWidth, fixedWidth + minColumnsWidth);
   const stretch = (width - fixedWidth) / minColumnsWidth;
   const rowStyle = [styles.row, { borderColor: palette.line }];

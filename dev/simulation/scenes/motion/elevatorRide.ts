@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/numbers';
 import { sampleSensor } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
 import { ACCELEROMETER, BAROMETER, getDerivative, GRAVITY } from './physics';
@@ -12,7 +13,7 @@ const AIR_DENSITY = 1.168;
 
 /** A cycloidal profile, which starts and ends without a jolt. */
 function getHeight(seconds: number): number {
-  const progress = Math.min(1, Math.max(0, (seconds - START_SECONDS) / TRAVEL_SECONDS));
+  const progress = clamp((seconds - START_SECONDS) / TRAVEL_SECONDS, 0, 1);
   return RISE_METERS * (progress - Math.sin(2 * Math.PI * progress) / (2 * Math.PI));
 }
 

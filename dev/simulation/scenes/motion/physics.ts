@@ -1,3 +1,5 @@
+import { clamp } from '@/core/common/numbers';
+
 /** In m/s². */
 export const GRAVITY = 9.81;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -36,7 +38,7 @@ function rotateAxes(first: number, second: number, degrees: number): [number, nu
 
 /** Rises smoothly from 0 at `startSeconds` to 1 at `endSeconds`. */
 export function getSmoothStep(seconds: number, startSeconds: number, endSeconds: number): number {
-  const progress = Math.min(1, Math.max(0, (seconds - startSeconds) / (endSeconds - startSeconds)));
+  const progress = clamp((seconds - startSeconds) / (endSeconds - startSeconds), 0, 1);
   return (1 - Math.cos(Math.PI * progress)) / 2;
 }
 

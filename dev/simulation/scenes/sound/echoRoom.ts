@@ -1,3 +1,4 @@
+import { clamp } from '@/core/common/numbers';
 import type { Scene, SignalFactory } from '../../Scene';
 import { DIRECT_PATH, recordRoom } from './microphone';
 
@@ -22,7 +23,7 @@ export function recordEchoes(
 /** Rests at 2 m and at 1.2 m in turn, for 3 s each, and takes 3 s to walk between them. */
 function getWalkedDistanceMeters(seconds: number): number {
   const swing = Math.SQRT2 * Math.cos((2 * Math.PI * (seconds - 1.5)) / 12);
-  return 1.6 + 0.4 * Math.sin((Math.PI / 2) * Math.max(-1, Math.min(1, swing)));
+  return 1.6 + 0.4 * Math.sin((Math.PI / 2) * clamp(swing, -1, 1));
 }
 
 export const echoRoom: Scene = {

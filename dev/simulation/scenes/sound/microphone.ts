@@ -1,4 +1,5 @@
 import type { Frame } from '@/core/buffers/FrameBuffer';
+import { clamp } from '@/core/common/numbers';
 import type { SignalFactory } from '../../Scene';
 
 export const SPEED_OF_SOUND = 343;
@@ -57,7 +58,7 @@ export function recordRoom(room: Room): SignalFactory {
         for (const getPressure of sources) pressure += getPressure(seconds);
         if (playedPeriod) pressure += getPlayedSound(playedPeriod, seconds);
         times[i] = seconds;
-        value[i] = Math.max(-1, Math.min(1, pressure));
+        value[i] = clamp(pressure, -1, 1);
       }
       return { times, channels: { value } };
     };

@@ -1,4 +1,5 @@
 import { scaleLinear, scaleLog } from 'd3-scale';
+import { clamp } from '../../common/numbers';
 import { formatNumber, formatScientific } from '../formatNumber';
 import type { Range } from './decimateTrace';
 
@@ -102,7 +103,7 @@ function formatTick(value: number, step: number): string {
   if (value === 0) return '0';
   const exponent = Math.floor(Math.log10(Math.abs(value)) + 1e-9);
   if (exponent < -4 || exponent > 6) {
-    return formatScientific(value, Math.min(12, Math.max(0, exponent - stepExponent)));
+    return formatScientific(value, clamp(exponent - stepExponent, 0, 12));
   }
-  return formatNumber(value, Math.min(16, Math.max(0, -stepExponent)));
+  return formatNumber(value, clamp(-stepExponent, 0, 16));
 }

@@ -1,5 +1,5 @@
+import { TaskQueue } from '@/core/common/TaskQueue';
 import type { Database, SqlExecutor, SqlRow, SqlValue } from '@/services/storage';
-import { TaskQueue } from './TaskQueue';
 
 /** Shares one SQLite connection, so that no statement runs inside another caller's transaction. */
 export class SerialDatabase implements Database {

@@ -1,4 +1,5 @@
 import { AudioManager, type SessionOptions } from 'react-native-audio-api';
+import { TaskQueue } from '@/core/common/TaskQueue';
 
 /** The mode `measurement` turns off the gain control and the filters of iOS. */
 const RECORDING_OPTIONS: SessionOptions = {
@@ -33,28 +34,21 @@ export class AudioSession {
   private subscriptions: { remove(): void }[] = [];
   private sampleRateHz = 0;
   /** iOS stops the running recorder on deactivation, so a quick Pause and Play must not overlap. */
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   open<Device extends AudioDevice>(request: DeviceRequest<Device>): Promise<DeviceLease<Device>> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       try {
         await this.addRequest(request);
         const device = await request.openDevice(this.sampleRateHz);
         const close = (): Promise<unknown> =>
           device.close().finally(() => this.removeRequest(request));
-        return { device, release: () => void this.enqueue(close) };
+        return { device, release: () => void this.queue.enqueue(close) };
       } catch (error) {
         await this.removeRequest(request);
         throw error;
       }
     });
-  }
-
-  /** A task that fails does not hold up the later ones. */
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => {});
-    return result;
   }
 
   private async addRequest(request: DeviceRequest<AudioDevice>): Promise<void> {

@@ -1,9 +1,9 @@
 import { getCombinedVersion } from '@/core/buffers/RunData';
 import type { CancelTimer } from '@/core/common/Clock';
 import { Emitter } from '@/core/common/Emitter';
+import { TaskQueue } from '@/core/common/TaskQueue';
 import type { SessionServices } from '@/core/session/ports';
 import type { RunSession } from '@/core/session/RunSession';
-import { TaskQueue } from '../TaskQueue';
 import { EMPTY_REVISION, getRunRevision, hasNewContent } from './runRevision';
 import type { RunStore } from './RunStore';
 import type { RunLabels } from './runSummary';

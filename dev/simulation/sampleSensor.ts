@@ -1,4 +1,4 @@
-import { INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import { getRequestedRateHz } from '@/core/experiment/inputKinds';
 import type { SignalFactory } from './Scene';
 
 export interface SensorModel {
@@ -19,8 +19,7 @@ export function sampleSensor(
   { noise, bias = 0, maxRateHz = 400 }: SensorModel,
 ): SignalFactory {
   return ({ input, random }) => {
-    const requestedRateHz = input.rateHz || INPUT_KIND_DESCRIPTORS[input.kind].defaultRateHz;
-    const rateHz = Math.min(requestedRateHz, maxRateHz);
+    const rateHz = Math.min(getRequestedRateHz(input), maxRateHz);
     const offsets: Record<string, number> = {};
     let sampleIndex = 0;
 

@@ -1,16 +1,11 @@
 import { clamp } from '../common/numbers';
 import type { SampleBatch } from '../engine/SampleBatch';
-import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
 import type { InputDefinition } from '../experiment/schema';
 import type { AreaMeasures, MeasuredArea } from './measureFrame';
 
 export const MIN_REGION_PERCENT = 10;
 export const MAX_REGION_PERCENT = 100;
 export const DEFAULT_REGION_PERCENT = 50;
-
-export function getRequestedRateHz({ rateHz }: InputDefinition): number {
-  return rateHz || INPUT_KIND_DESCRIPTORS.camera.defaultRateHz;
-}
 
 /** Without a `cameraRegion`, a row spans the whole frame and a region has the default size. */
 export function getMeasuredArea(

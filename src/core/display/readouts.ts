@@ -1,6 +1,7 @@
 import { getBufferName } from '../buffers/DataBuffer';
 import { getBuffer, type RunData } from '../buffers/RunData';
 import type { ViewElement } from '../experiment/elementSchema';
+import { getMainBinding } from '../experiment/views';
 import { type CoordinateFormat, formatCoordinates } from './formatCoordinates';
 import { appendUnit, formatMeasurement, formatNumber, NO_VALUE } from './formatNumber';
 
@@ -23,14 +24,14 @@ const NOTE_NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A'
 const A4_FREQUENCY_HZ = 440;
 const A4_MIDI_NUMBER = 69;
 
-/** Returns the element's label, or else the name of its last binding. */
+/** Returns the element's label, or else the name of its main binding. */
 export function getElementLabel(element: ViewElement, run: Buffers): string {
-  const bufferId = element.bindings[element.type === 'graph' ? element.bindings.length - 1 : 0];
+  const bufferId = getMainBinding(element);
   return element.label || (bufferId ? getBufferName(getBuffer(run, bufferId)) : '');
 }
 
 export function getElementUnit(element: ViewElement, run: Buffers): string {
-  const bufferId = element.bindings[element.type === 'graph' ? element.bindings.length - 1 : 0];
+  const bufferId = getMainBinding(element);
   return element.unit || (bufferId ? getBuffer(run, bufferId).definition.unit : '');
 }
 

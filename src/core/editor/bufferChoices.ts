@@ -1,5 +1,5 @@
 import type { BufferKind } from '../buffers/DataBuffer';
-import { elementSchema, type ElementType } from '../experiment/elementSchema';
+import { elementSchema, type ElementType, isControlType } from '../experiment/elementSchema';
 import { BINDING_RULES } from '../experiment/checkViews';
 import { TIME_CHANNEL } from '../experiment/inputKinds';
 import type { ExperimentPlan } from '../experiment/plan';
@@ -48,7 +48,7 @@ export function filterByKind(
 export function listBindableIds(draft: Draft, plan: ExperimentPlan, type: ElementType): string[] {
   const parameterIds = getParameterBuffers(draft).map(({ id }) => id);
   if (type === 'button') return [...listTableColumnIds(draft), ...parameterIds];
-  if (type === 'slider' || type === 'dropdown' || type === 'toggle') return parameterIds;
+  if (isControlType(type)) return parameterIds;
   return filterByKind(listBufferIds(draft), plan, BINDING_RULES[type].kinds);
 }
 

@@ -2,12 +2,12 @@ import { getOptionValues } from '../display/readouts';
 import type { ViewElement } from '../experiment/elementSchema';
 import type { ExperimentPlan, ValidationIssue } from '../experiment/plan';
 import { checkExperiment } from '../experiment/validateExperiment';
+import { listElements } from '../experiment/views';
 import { listBufferIds } from './bufferChoices';
 import { findBuffer, getVisibleNames } from './bufferEdits';
 import type { Draft, DraftPart } from './draft';
 import { findSimilarName } from './formulaText';
 import { listUnknownVariables } from './stepEdits';
-import { listElements } from './viewEdits';
 
 export interface DraftIssue {
   /** `null` if the issue concerns the experiment as a whole. */

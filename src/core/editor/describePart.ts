@@ -1,9 +1,10 @@
 import type { ViewElement } from '../experiment/elementSchema';
 import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
+import { getMainBinding, getViewName, listElements } from '../experiment/views';
 import { findOperation } from '../operations/registry';
 import { getVisibleNames } from './bufferEdits';
 import type { Draft, DraftPart } from './draft';
-import { ELEMENT_TYPE_NAMES, getViewName, listElements } from './viewEdits';
+import { ELEMENT_TYPE_NAMES } from './viewEdits';
 
 const MAX_LABEL_LENGTH = 40;
 
@@ -35,10 +36,9 @@ export function describePart(draft: Draft, { type, id }: DraftPart): string {
   }
 }
 
-function describeElement(draft: Draft, { type, label, bindings }: ViewElement): string {
-  const bufferId = bindings[type === 'graph' ? bindings.length - 1 : 0];
-  const name = label || getVisibleNames(draft).get(bufferId);
-  const typeName = ELEMENT_TYPE_NAMES[type];
+function describeElement(draft: Draft, element: ViewElement): string {
+  const name = element.label || getVisibleNames(draft).get(getMainBinding(element) ?? '');
+  const typeName = ELEMENT_TYPE_NAMES[element.type];
   if (!name || name === typeName) return typeName;
   const shortName = name.length > MAX_LABEL_LENGTH ? `${name.slice(0, MAX_LABEL_LENGTH)}…` : name;
   return `${typeName} “${shortName}”`;

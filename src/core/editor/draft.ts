@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { type Experiment, experimentSchema, MAX_TITLE_LENGTH } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 
 /** An experiment that is being edited: well-formed, but possibly untitled and with errors. */
 export type Draft = Experiment;
@@ -29,7 +30,7 @@ export function duplicateExperiment(experiment: Experiment, id: string): Draft {
 /** Gives a new id to each element that shares one. A file needs them unique only within a view. */
 export function makeElementIdsUnique(draft: Draft): Draft {
   const seenItems: { id: string }[] = [];
-  const allElements = draft.views.flatMap((view) => view.elements);
+  const allElements = listElements(draft);
   const views = draft.views.map((view) => ({
     ...view,
     elements: view.elements.map((element) => {

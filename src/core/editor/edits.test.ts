@@ -4,6 +4,7 @@ import { Engine } from '../engine/Engine';
 import { ELEMENT_TYPES } from '../experiment/elementSchema';
 import { INPUT_KINDS } from '../experiment/inputKinds';
 import { validateExperiment } from '../experiment/validateExperiment';
+import { listElements } from '../experiment/views';
 import { findOperation, OPERATIONS } from '../operations/registry';
 import { filterByKind, listBufferIds } from './bufferChoices';
 import { addBuffer, findBuffer, getVisibleNames, updateBuffer } from './bufferEdits';
@@ -27,7 +28,7 @@ import {
   setFormulaText,
   updateStep,
 } from './stepEdits';
-import { addElement, listElements, setGraphSeries } from './viewEdits';
+import { addElement, setGraphSeries } from './viewEdits';
 
 const createDraftWith = (kind) => addInput({ ...createDraft('id'), title: 'Test' }, kind);
 const appendStep = (draft, op) => addStep(draft, findOperation(op)!);

@@ -1,11 +1,12 @@
 import { audioOutputSchema, getAudioOutputOperands } from '../experiment/audioOutputSchema';
 import { getBoundBufferIds, isControlType, type ViewElement } from '../experiment/elementSchema';
 import type { StepDefinition } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 import { getParameterBuffers, getVisibleNames } from './bufferEdits';
 import { describePart } from './describePart';
 import type { Draft, DraftPart } from './draft';
 import { renameVariables } from './formulaText';
-import { listElements, mapElements } from './viewEdits';
+import { mapElements } from './viewEdits';
 
 export interface Removal {
   /** The draft without the removed things, and without any reference to their buffers. */

@@ -1,7 +1,13 @@
-import { elementSchema, type ElementType, type ViewElement } from '../experiment/elementSchema';
+import {
+  elementSchema,
+  type ElementType,
+  isControlType,
+  type ViewElement,
+} from '../experiment/elementSchema';
 import type { ExperimentPlan } from '../experiment/plan';
 import { planExperiment } from '../experiment/planExperiment';
 import type { ViewDefinition } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 import {
   filterByKind,
   getTimeBufferIds,
@@ -40,14 +46,6 @@ export function addView(draft: Draft): Draft {
 
 export function updateView(draft: Draft, id: string, changes: Partial<ViewDefinition>): Draft {
   return { ...draft, views: updateItem(draft.views, id, changes) };
-}
-
-export function getViewName(draft: Draft, view: ViewDefinition): string {
-  return view.title || `View ${draft.views.indexOf(view) + 1}`;
-}
-
-export function listElements({ views }: Pick<Draft, 'views'>): ViewElement[] {
-  return views.flatMap((view) => view.elements);
 }
 
 /** Appends an element that is bound to the most likely buffers. A control gets a new parameter. */
@@ -139,7 +137,7 @@ function bindNewElement(draft: Draft, type: ElementType): [Draft, Partial<ViewEl
     const [columnId] = listTableColumnIds(draft);
     if (columnId) return [draft, { label: 'Keep this point', bindings: [columnId] }];
   }
-  if (['slider', 'dropdown', 'toggle', 'button'].includes(type)) {
+  if (isControlType(type) || type === 'button') {
     // Without an initial value, a dropdown starts at its first choice and the others at 0.
     const initialValue = type === 'slider' ? 1 : null;
     const [withBuffer, id] = addBuffer(draft, { name: ELEMENT_TYPE_NAMES[type], initialValue });

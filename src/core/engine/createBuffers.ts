@@ -6,6 +6,7 @@ import { StreamBuffer } from '../buffers/StreamBuffer';
 import { TIME_CHANNEL } from '../experiment/inputKinds';
 import type { ExperimentPlan } from '../experiment/plan';
 import type { BufferDefinition, Experiment } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 
 const SPECTROGRAM_HISTORY_LENGTH = 150;
 
@@ -15,7 +16,7 @@ export function createBuffers(
   plan: ExperimentPlan,
 ): Map<string, DataBuffer> {
   const timesByClockId = new Map<string, Series>();
-  const elements = experiment.views.flatMap((view) => view.elements);
+  const elements = listElements(experiment);
 
   function getInitialValue({ id, initialValue }: BufferDefinition): number {
     if (initialValue !== null) return initialValue;

@@ -123,3 +123,8 @@ export const INPUT_KIND_DESCRIPTORS: Record<InputKind, InputKindDescriptor> = {
 export function isInputKind(kind: string): kind is InputKind {
   return INPUT_KINDS.some((knownKind) => knownKind === kind);
 }
+
+/** A `rateHz` of 0 stands for the default rate of the kind. */
+export function getRequestedRateHz({ kind, rateHz }: { kind: InputKind; rateHz: number }): number {
+  return rateHz || INPUT_KIND_DESCRIPTORS[kind].defaultRateHz;
+}

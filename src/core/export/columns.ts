@@ -6,6 +6,7 @@ import { splitGraphBindings } from '../display/graph/traces';
 import { getBoundBufferIds, type ViewElement } from '../experiment/elementSchema';
 import { getInputClockId } from '../experiment/plan';
 import { MAX_BUFFER_LENGTH } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 
 /** One entry of the export checklist. Its values never change, even while the run records. */
 export interface ExportColumn {
@@ -27,7 +28,7 @@ export interface ExportColumn {
 /** Returns every buffer and every plotted coordinate, grouped by clock with the axis first. */
 export function listColumns(run: RunData): ExportColumn[] {
   const bufferColumns = [...run.buffers.values()].map(createBufferColumn);
-  const elements = run.experiment.views.flatMap((view) => view.elements);
+  const elements = listElements(run.experiment);
   const coordinateColumns = elements.flatMap((element) => getCoordinateColumns(element, run));
 
   const groups = new Map<string | null, ExportColumn[]>();

@@ -1,6 +1,7 @@
 import { getBufferName } from '../buffers/DataBuffer';
 import { isControlType } from '../experiment/elementSchema';
 import type { Experiment } from '../experiment/schema';
+import { listElements } from '../experiment/views';
 import { formatHeader } from '../export/columns';
 import type { Recording } from './types';
 
@@ -12,8 +13,7 @@ export function readControlValues(
   const columns = recording.tables
     .flatMap((table) => table.columns)
     .filter(({ values }) => values.length === 1 && Number.isFinite(values[0]));
-  const controlIds = experiment.views
-    .flatMap((view) => view.elements)
+  const controlIds = listElements(experiment)
     .filter(({ type }) => isControlType(type))
     .map(({ bindings }) => bindings[0]);
   return experiment.buffers

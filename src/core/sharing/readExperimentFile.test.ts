@@ -4,6 +4,7 @@ import { BUILT_IN_EXPERIMENTS } from '@/experiments';
 import { runScene } from '@dev/simulation/runScene';
 import { createSpectrumFile, encodeJson, zipExperiment } from '@test/experimentFiles';
 import { GraphModel } from '../display/graph/GraphModel';
+import { listElements } from '../experiment/views';
 import { packExperiment } from './packExperiment';
 import { readExperimentFile } from './readExperimentFile';
 import { MAX_EXPERIMENT_FILE_BYTES, REFUSALS } from './refusals';
@@ -158,7 +159,7 @@ it('either refuses a mutated file with a message, or runs it without throwing', 
 
         if (result.status === 'refused') return void expect(result.messages[0]).toMatch(/\w+ \w+/);
         const { session } = await runScene(result.experiment, { durationSeconds: 0.3 });
-        const elements = result.experiment.views.flatMap((view) => view.elements);
+        const elements = listElements(result.experiment);
         for (const element of elements.filter(({ type }) => type === 'graph')) {
           new GraphModel(element).getData(session.run, 100);
         }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { findBuffer } from '@/core/editor/bufferEdits';
 import type { DraftPart } from '@/core/editor/draft';
-import { listElements } from '@/core/editor/viewEdits';
+import { listElements } from '@/core/experiment/views';
 import { StepForm } from './analysis/StepForm';
 import { useEditor } from './EditorContext';
 import { BufferFields } from './fields/BufferFields';

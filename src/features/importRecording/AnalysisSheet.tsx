@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Engine } from '@/core/engine/Engine';
 import { isControlType } from '@/core/experiment/elementSchema';
 import type { Experiment, ViewDefinition } from '@/core/experiment/schema';
+import { listElements } from '@/core/experiment/views';
 import type { ExperimentFit } from '@/core/recordings/listFittingExperiments';
 import { readControlValues } from '@/core/recordings/readControlValues';
 import type { Recording } from '@/core/recordings/types';
@@ -74,8 +75,8 @@ function createEngine(experiment: Experiment, recording: Recording): Engine {
 }
 
 /** Collects the controls of all views, one for each parameter. */
-function createControlsView({ views }: Experiment): ViewDefinition {
-  const controls = views.flatMap((view) => view.elements).filter(({ type }) => isControlType(type));
+function createControlsView(experiment: Experiment): ViewDefinition {
+  const controls = listElements(experiment).filter(({ type }) => isControlType(type));
   const elements = controls.filter(
     (control) => control === controls.find((other) => other.bindings[0] === control.bindings[0]),
   );

@@ -3,6 +3,7 @@ import type { RunData } from '@/core/buffers/RunData';
 import { Series } from '@/core/buffers/Series';
 import { StreamBuffer } from '@/core/buffers/StreamBuffer';
 import { elementSchema, type ViewElement } from '@/core/experiment/elementSchema';
+import { listElements } from '@/core/experiment/views';
 import { listColumns } from '@/core/export/columns';
 
 /** Enough to tell two microphone samples' times apart. */
@@ -14,7 +15,7 @@ const TABLE_DECIMALS = 5;
  */
 export function addTableView(run: RunData): RunData {
   const { views } = run.experiment;
-  const tables = views.flatMap((view) => view.elements).filter(({ type }) => type === 'table');
+  const tables = listElements(run.experiment).filter(({ type }) => type === 'table');
   const shownIds = new Set(tables.flatMap((table) => table.bindings));
   const filledBuffers = [...run.buffers.values()].filter(
     (buffer) => buffer.clockId !== null && buffer.length > 0,

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import type { ViewElement } from '@/core/experiment/elementSchema';
+import { getViewName } from '@/core/experiment/views';
 import { createReadOnlySource, type RunSource } from '@/core/session/RunSource';
 import { useBottomPadding } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -38,10 +39,7 @@ export function ViewTabs({ source, children }: ViewTabsProps): ReactElement {
         <SegmentedControl
           isTabList
           label="Views"
-          options={views.map(({ title }, value) => ({
-            value,
-            label: title || `View ${value + 1}`,
-          }))}
+          options={views.map((view, value) => ({ value, label: getViewName({ views }, view) }))}
           value={viewIndex}
           onChange={(index) => {
             setSelectedIndex(index);

@@ -1,11 +1,6 @@
-import {
-  createCameraBatch,
-  getAreaKey,
-  getMeasuredArea,
-  getRequestedRateHz,
-} from '@/core/camera/cameraInput';
+import { createCameraBatch, getAreaKey, getMeasuredArea } from '@/core/camera/cameraInput';
 import { type Clock, waitForDelay } from '@/core/common/Clock';
-import { INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import { getRequestedRateHz, INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
 import type { InputDefinition } from '@/core/experiment/schema';
 import type { InputContext } from '@/core/session/ports';
 import type { ExposureState } from '@/services/camera';

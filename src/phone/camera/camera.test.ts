@@ -27,6 +27,7 @@ function setUpCamera() {
     const inputs = definitions.map((definition, index) => {
       const input = {
         id: `input${index}`,
+        kind: 'camera',
         cameraMeasure: 'hue',
         cameraRegion: 'region',
         rateHz: 0,

@@ -1,6 +1,6 @@
 import type { Clock } from '@/core/common/Clock';
 import type { SampleBatch } from '@/core/engine/SampleBatch';
-import { INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import { getRequestedRateHz, INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
 import type { InputDefinition } from '@/core/experiment/schema';
 import { Averager } from './Averager';
 import type { RateLimiter, Reading } from './Reading';
@@ -22,10 +22,10 @@ export class ReadingQueue {
 
   constructor(
     private readonly clock: Clock,
-    { kind, rateHz }: InputDefinition,
+    input: InputDefinition,
   ) {
-    const { channels, defaultRateHz, isSparse } = INPUT_KIND_DESCRIPTORS[kind];
-    const intervalSeconds = 1 / (rateHz || defaultRateHz);
+    const { channels, isSparse } = INPUT_KIND_DESCRIPTORS[input.kind];
+    const intervalSeconds = 1 / getRequestedRateHz(input);
     this.limiter = isSparse ? new Throttler(intervalSeconds) : new Averager(intervalSeconds);
     this.channelKeys = channels.map(({ key }) => key).filter((key) => key !== 'magnitude');
   }

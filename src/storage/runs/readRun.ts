@@ -6,6 +6,7 @@ import { StaticBuffer } from '@/core/buffers/StaticBuffer';
 import { StreamBuffer } from '@/core/buffers/StreamBuffer';
 import { getBoundBufferIds } from '@/core/experiment/elementSchema';
 import { type BufferDefinition, type Experiment, experimentSchema } from '@/core/experiment/schema';
+import { listElements } from '@/core/experiment/views';
 import type { SqlExecutor } from '@/services/storage';
 import { ChunkDecoder } from './ChunkDecoder';
 import { type BufferLayout, getSeriesKey, layoutSchema, manifestSchema } from './runFormat';
@@ -123,6 +124,6 @@ function restoreBuffers(
 
 /** A view would throw on a dangling binding, and take the whole app down with it. */
 function assertBindingsExist(run: RunData): void {
-  const elements = run.experiment.views.flatMap((view) => view.elements);
+  const elements = listElements(run.experiment);
   for (const bufferId of elements.flatMap(getBoundBufferIds)) getBuffer(run, bufferId);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RunData } from '@/core/buffers/RunData';
 import { getBoundValues, getReadout } from '@/core/display/readouts';
+import { listElements } from '@/core/experiment/views';
 import type { SqlRow } from '@/services/storage';
 
 export const MAX_RUN_NAME_LENGTH = 80;
@@ -43,12 +44,10 @@ export function parseRunSummary(row: SqlRow): RunSummary {
 
 /** Returns the text of the first prominent readout that has a value, or an empty string. */
 export function getHeadline(run: RunData): string {
-  const element = run.experiment.views
-    .flatMap((view) => view.elements)
-    .find(
-      ({ type, prominent, bindings }) =>
-        type === 'value' && prominent && Number.isFinite(getBoundValues(bindings, run)[0]),
-    );
+  const element = listElements(run.experiment).find(
+    ({ type, prominent, bindings }) =>
+      type === 'value' && prominent && Number.isFinite(getBoundValues(bindings, run)[0]),
+  );
   if (!element) return '';
   const { value, suffix } = getReadout(element, run);
   return `${value} ${suffix}`.trim();

@@ -1,7 +1,8 @@
 import type { ByteOrder } from '@/core/camera/CameraFrame';
-import { createCameraBatch, getMeasuredArea, getRequestedRateHz } from '@/core/camera/cameraInput';
+import { createCameraBatch, getMeasuredArea } from '@/core/camera/cameraInput';
 import { type AreaMeasures, measureArea } from '@/core/camera/measureFrame';
 import { Emitter } from '@/core/common/Emitter';
+import { getRequestedRateHz } from '@/core/experiment/inputKinds';
 import type { SignalFactory } from '../../Scene';
 import { FrameRenderer, type Layer } from './FrameRenderer';
 

@@ -1,6 +1,7 @@
 import { getBuffer, type RunData } from '../../buffers/RunData';
 import type { Series } from '../../buffers/Series';
 import type { SlicedTask } from '../../common/slices';
+import { listElements } from '../../experiment/views';
 import { getExtremaSummary } from './ExtremaSummary';
 
 /** A few milliseconds of work on a phone. */
@@ -8,9 +9,9 @@ const SLICE_LENGTH = 32_768;
 
 /** Returns the series whose `ExtremaSummary` a graph of the run may need. */
 export function listPlottedSeries(run: Pick<RunData, 'experiment' | 'buffers'>): Series[] {
-  const bufferIds = run.experiment.views
-    .flatMap((view) => view.elements)
-    .flatMap(({ type, bindings }) => (type === 'graph' ? bindings : []));
+  const bufferIds = listElements(run.experiment).flatMap(({ type, bindings }) =>
+    type === 'graph' ? bindings : [],
+  );
   return [...new Set(bufferIds)]
     .map((bufferId) => getBuffer(run, bufferId))
     .flatMap((buffer) =>

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import type { Unsubscribe } from '../../common/Emitter';
 import type { Range } from '../../display/graph/decimateTrace';
 import { getElementLabel, getElementUnit } from '../../display/readouts';
+import { getViewName } from '../../experiment/views';
 import { describeProblem } from '../../session/describeProblem';
 import type { RunSession } from '../../session/RunSession';
 import { HttpError, type HttpRequest, type HttpResponse, JSON_HEADERS } from '../http/messages';
@@ -71,7 +72,7 @@ export class ViewRoute {
       ...this.identity,
       title: run.experiment.title,
       role,
-      viewTitles: run.experiment.views.map(({ title }, index) => title || `View ${index + 1}`),
+      viewTitles: run.experiment.views.map((other) => getViewName(run.experiment, other)),
       view: { ...view, elements },
     };
   }

@@ -2,6 +2,7 @@ import type { Clock } from '../../common/Clock';
 import { getElementLabel, getOptionValues } from '../../display/readouts';
 import { isControlType, type ViewElement } from '../../experiment/elementSchema';
 import { parseConstant } from '../../experiment/operands';
+import { listElements } from '../../experiment/views';
 import { describeProblem } from '../../session/describeProblem';
 import type { RunSession } from '../../session/RunSession';
 import { isActive } from '../../session/runState';
@@ -77,7 +78,7 @@ function setParameter(session: RunSession, bufferId: string, valueText: string):
   if (value === null || !Number.isFinite(value)) {
     return createRefusal(`value must be a finite number, received "${valueText}"`);
   }
-  const controls = getElements(session).filter(
+  const controls = listElements(session.run.experiment).filter(
     ({ type, bindings }) => isControlType(type) && bindings[0] === bufferId,
   );
   if (controls.length > 0 && !controls.some((control) => isAllowedValue(control, value))) {
@@ -89,7 +90,9 @@ function setParameter(session: RunSession, bufferId: string, valueText: string):
 }
 
 function pressButton(session: RunSession, elementId: string): CommandResult {
-  const button = getElements(session).find(({ type, id }) => type === 'button' && id === elementId);
+  const button = listElements(session.run.experiment).find(
+    ({ type, id }) => type === 'button' && id === elementId,
+  );
   if (!button) return createRefusal(`element must name a button, received "${elementId}"`);
   session.pressButton(button.bindings);
   return SUCCESS;
@@ -107,10 +110,6 @@ function describeAllowedValues(control: ViewElement): string {
 
 function getChoices(control: ViewElement): number[] {
   return control.type === 'toggle' ? [0, 1] : getOptionValues(control);
-}
-
-function getElements(session: RunSession): ViewElement[] {
-  return session.run.experiment.views.flatMap((view) => view.elements);
 }
 
 function createRefusal(error: string): CommandResult {

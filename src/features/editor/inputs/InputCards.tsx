@@ -5,7 +5,11 @@ import { createElement, type ReactElement } from 'react';
 import { getChannels } from '@/core/editor/inputEdits';
 import { getConstantIds } from '@/core/editor/removal';
 import type { AudioOutputDefinition } from '@/core/experiment/audioOutputSchema';
-import { INPUT_KIND_DESCRIPTORS, TIME_CHANNEL } from '@/core/experiment/inputKinds';
+import {
+  getRequestedRateHz,
+  INPUT_KIND_DESCRIPTORS,
+  TIME_CHANNEL,
+} from '@/core/experiment/inputKinds';
 import type { BufferDefinition, InputDefinition } from '@/core/experiment/schema';
 import { getExperimentIcon } from '@/ui/experimentIcons';
 import { usePalette } from '@/ui/theme';
@@ -20,7 +24,7 @@ const ICON_SIZE = 22;
 export function InputCard({ input }: { input: InputDefinition }): ReactElement {
   const palette = usePalette();
   const { names } = useEditor();
-  const { sensorName, defaultRateHz } = INPUT_KIND_DESCRIPTORS[input.kind];
+  const { sensorName } = INPUT_KIND_DESCRIPTORS[input.kind];
   const icon = getExperimentIcon(INPUT_APPEARANCES[input.kind].icon);
   const bufferIds = getChannels(input).flatMap(({ key }) => input.outputs[key] ?? []);
   return (
@@ -28,7 +32,7 @@ export function InputCard({ input }: { input: InputDefinition }): ReactElement {
       part={{ type: 'input', id: input.id }}
       leading={createElement(icon, { size: ICON_SIZE, color: palette.accent })}
       title={sensorName}
-      detail={input.kind === 'microphone' ? '' : `${input.rateHz || defaultRateHz} Hz`}
+      detail={input.kind === 'microphone' ? '' : `${getRequestedRateHz(input)} Hz`}
       chips={bufferIds.map((id) => (
         <Chip key={id} isResult label={names.get(id) ?? id} />
       ))}

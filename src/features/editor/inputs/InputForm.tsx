@@ -8,7 +8,7 @@ import {
   setCameraMeasure,
   updateInput,
 } from '@/core/editor/inputEdits';
-import { CAMERA_MEASURES, INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import { CAMERA_MEASURES, getRequestedRateHz } from '@/core/experiment/inputKinds';
 import type { InputDefinition } from '@/core/experiment/schema';
 import { Select } from '@/ui/Select';
 import { Text } from '@/ui/Text';
@@ -59,7 +59,7 @@ export function InputForm({ input }: { input: InputDefinition }): ReactElement {
           label="Rate in Hz"
           caption="Values per second. A phone may deliver fewer."
           {...RATE_LIMITS}
-          value={input.rateHz || INPUT_KIND_DESCRIPTORS[kind].defaultRateHz}
+          value={getRequestedRateHz(input)}
           onChange={(rateHz) => edit(updateInput(draft, id, { rateHz }), `${id}:rateHz`)}
         />
       )}

@@ -7,7 +7,7 @@ export interface Frame {
   y: Float64Array;
 }
 
-const EMPTY_VALUES = new Float64Array(0);
+export const EMPTY_FRAME: Frame = { x: new Float64Array(0), y: new Float64Array(0) };
 
 /**
  * A buffer of kind "array": each frame replaces the previous one. Older frames are held only
@@ -53,7 +53,7 @@ export class FrameBuffer {
   }
 
   getValues(): Float64Array {
-    return this.getLastFrame()?.y ?? EMPTY_VALUES;
+    return (this.getLastFrame() ?? EMPTY_FRAME).y;
   }
 
   getLastValue(): number {

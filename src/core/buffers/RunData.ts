@@ -27,6 +27,11 @@ export function getBuffer(run: Pick<RunData, 'buffers'>, bufferId: string): Data
   return buffer;
 }
 
+/** Returns the latest value of the buffer that `operand` names, or else the number that it spells. */
+export function getOperandValue(run: Pick<RunData, 'buffers'>, operand: string): number {
+  return run.buffers.get(operand)?.getLastValue() ?? Number(operand);
+}
+
 /** Returns a number that increases whenever one of the buffers changes. */
 export function getCombinedVersion(run: RunData, bufferIds: readonly string[]): number {
   return bufferIds.reduce((sum, bufferId) => sum + getBuffer(run, bufferId).version, 0);

@@ -20,6 +20,10 @@ export class StreamBuffer {
     return Math.max(this.values.startIndex, maxLength > 0 ? this.endIndex - maxLength : 0);
   }
 
+  get isTimeChannel(): boolean {
+    return this.values === this.times;
+  }
+
   get endIndex(): number {
     return this.values.endIndex;
   }

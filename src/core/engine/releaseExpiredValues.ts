@@ -13,7 +13,7 @@ export function releaseExpiredValues(
     if (index > 0) {
       for (const step of steps) index = Math.min(index, step.getRequiredIndex(buffer));
       if (buffer.kind === 'array') buffer.release(index);
-      else if (buffer.values !== buffer.times) buffer.values.release(index);
+      else if (!buffer.isTimeChannel) buffer.values.release(index);
     }
     const sharedIndex = requiredTimeIndices.get(buffer.times) ?? Infinity;
     requiredTimeIndices.set(buffer.times, Math.min(index, sharedIndex));

@@ -1,4 +1,5 @@
 import type { BufferKind } from '../buffers/DataBuffer';
+import { ANY_KIND } from '../operations/types';
 import { type ElementType, getBoundBufferIds, isControlType, isElementType } from './elementSchema';
 import type { PlanBuilder } from './PlanBuilder';
 
@@ -8,17 +9,16 @@ export interface BindingRule {
   kinds: readonly BufferKind[];
 }
 
-const ALL_KINDS: readonly BufferKind[] = ['stream', 'array', 'parameter', 'table'];
 const CONTROL_RULE: BindingRule = { minCount: 1, maxCount: 1, kinds: ['parameter'] };
 
 export const BINDING_RULES: Record<ElementType, BindingRule> = {
-  graph: { minCount: 1, maxCount: 9, kinds: ALL_KINDS },
-  value: { minCount: 1, maxCount: 2, kinds: ALL_KINDS },
+  graph: { minCount: 1, maxCount: 9, kinds: ANY_KIND },
+  value: { minCount: 1, maxCount: 2, kinds: ANY_KIND },
   slider: CONTROL_RULE,
   dropdown: CONTROL_RULE,
   toggle: CONTROL_RULE,
   button: { minCount: 0, maxCount: 12, kinds: ['parameter', 'table'] },
-  info: { minCount: 0, maxCount: 4, kinds: ALL_KINDS },
+  info: { minCount: 0, maxCount: 4, kinds: ANY_KIND },
   spectrogram: { minCount: 1, maxCount: 1, kinds: ['array'] },
   vector: { minCount: 3, maxCount: 3, kinds: ['stream', 'parameter'] },
   dial: { minCount: 1, maxCount: 2, kinds: ['stream', 'parameter'] },

@@ -73,7 +73,7 @@ function createBufferColumn(buffer: DataBuffer): ExportColumn {
 }
 
 function isAxisBuffer(buffer: DataBuffer): boolean {
-  if (buffer.kind === 'stream') return buffer.values === buffer.times;
+  if (buffer.kind === 'stream') return buffer.isTimeChannel;
   const frame = buffer.kind === 'array' ? buffer.getLastFrame() : undefined;
   return frame !== undefined && frame.y.every((value, index) => value === frame.x[index]);
 }

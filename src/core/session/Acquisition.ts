@@ -1,3 +1,4 @@
+import { getOperandValue } from '../buffers/RunData';
 import type { Engine } from '../engine/Engine';
 import { INPUT_KIND_DESCRIPTORS, type InputKind } from '../experiment/inputKinds';
 import { AUDIO_OUTPUT_ID } from '../experiment/plan';
@@ -102,8 +103,7 @@ export class Acquisition {
       fail: (failure) => {
         if (!this.isStopped) this.onProblem({ type: failure, source });
       },
-      getOperandValue: (operand) =>
-        this.engine.buffers.get(operand)?.getLastValue() ?? Number(operand),
+      getOperandValue: (operand) => getOperandValue(this.engine, operand),
     };
   }
 }

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { RunData } from '@/core/buffers/RunData';
+import { getOperandValue, type RunData } from '@/core/buffers/RunData';
 import { getAreaKey, getMeasuredArea } from '@/core/camera/cameraInput';
 import type { MeasuredArea } from '@/core/camera/measureFrame';
 import { RunSession } from '@/core/session/RunSession';
@@ -80,12 +80,10 @@ export function CameraElement({ element, source }: ElementProps): ReactElement {
 }
 
 /** Returns the distinct areas that the run's camera inputs measure. */
-function getAreas({ experiment, buffers }: RunData): MeasuredArea[] {
-  const getOperandValue = (operand: string): number =>
-    buffers.get(operand)?.getLastValue() ?? Number(operand);
-  const areas = experiment.inputs
+function getAreas(run: RunData): MeasuredArea[] {
+  const areas = run.experiment.inputs
     .filter((input) => input.kind === 'camera')
-    .map((input) => getMeasuredArea(input, getOperandValue));
+    .map((input) => getMeasuredArea(input, (operand) => getOperandValue(run, operand)));
   return [...new Map(areas.map((area) => [getAreaKey(area), area])).values()];
 }
 

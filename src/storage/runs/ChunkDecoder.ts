@@ -1,9 +1,8 @@
-import type { Frame } from '@/core/buffers/FrameBuffer';
+import { EMPTY_FRAME, type Frame } from '@/core/buffers/FrameBuffer';
 import type { SqlRow } from '@/services/storage';
 import { CHUNK_LENGTH, getSeriesKey, isFrameSeries, type SeriesRange } from './runFormat';
 
 const BYTES_PER_VALUE = Float64Array.BYTES_PER_ELEMENT;
-const EMPTY_FRAME: Frame = { x: new Float64Array(0), y: new Float64Array(0) };
 
 interface NumberSeries {
   startIndex: number;

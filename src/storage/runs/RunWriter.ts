@@ -149,7 +149,7 @@ function getLayout(buffer: DataBuffer): BufferLayout {
       return {
         kind: buffer.kind,
         clockId: buffer.clockId,
-        isTimeChannel: buffer.values === buffer.times,
+        isTimeChannel: buffer.isTimeChannel,
       };
     case 'array':
       return { kind: buffer.kind, clockId: buffer.clockId, historyLength: buffer.historyLength };

@@ -41,7 +41,7 @@ function captureBuffer(buffer: DataBuffer): SeriesSnapshot[] {
   if (buffer.kind === 'array') return captureFrames(buffer);
   const key = getSeriesKey('values', buffer.definition.id);
   if (buffer.kind !== 'stream') return [captureNumbers(key, buffer.version, 0, buffer.getValues())];
-  if (buffer.values === buffer.times) return [];
+  if (buffer.isTimeChannel) return [];
   return [captureNumbers(key, buffer.values.generation, buffer.startIndex, buffer.getValues())];
 }
 

@@ -14,9 +14,7 @@ export function listPlottedSeries(run: Pick<RunData, 'experiment' | 'buffers'>):
   );
   return [...new Set(bufferIds)]
     .map((bufferId) => getBuffer(run, bufferId))
-    .flatMap((buffer) =>
-      buffer.kind === 'stream' && buffer.values !== buffer.times ? buffer.values : [],
-    );
+    .flatMap((buffer) => (buffer.kind === 'stream' && !buffer.isTimeChannel ? buffer.values : []));
 }
 
 /** Builds the summaries of a loaded run in slices, which its first draw would build in one task. */

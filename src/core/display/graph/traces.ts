@@ -43,7 +43,7 @@ function createStreamTrace(xBuffer: DataBuffer | null, yBuffer: StreamBuffer): T
   const { startIndex, endIndex, values: y, times } = yBuffer;
   const trace = { name: getBufferName(yBuffer), y, startIndex, endIndex };
   // Any input's time channel stands for run time, whichever clock the y values are on.
-  if (xBuffer?.kind !== 'stream' || xBuffer.values === xBuffer.times) {
+  if (xBuffer?.kind !== 'stream' || xBuffer.isTimeChannel) {
     return { ...trace, x: times, getX: (i) => times.get(i), isSorted: true, isTimeAxis: true };
   }
   if (xBuffer.times === times) {

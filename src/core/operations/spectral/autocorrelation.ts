@@ -1,9 +1,9 @@
+import { EMPTY_FRAME } from '../../buffers/FrameBuffer';
 import { autocorrelate, scaleInPlace } from '../../signal/correlation';
 import { createAxis, removeMean, resampleUniformly } from '../../signal/UniformSignal';
 import type { OperationDescriptor } from '../types';
 import {
   createFramePair,
-  EMPTY_FRAME,
   planSignals,
   SAMPLE_COUNT_DETAILS,
   SAMPLE_COUNT_PARAMETER,

@@ -1,9 +1,9 @@
+import { EMPTY_FRAME } from '../../buffers/FrameBuffer';
 import { type CorrelationOptions, CrossCorrelator } from '../../signal/CrossCorrelator';
 import { getTransformSize } from '../../signal/transform';
 import type { OperationDescriptor } from '../types';
 import {
   createFramePair,
-  EMPTY_FRAME,
   planSignals,
   SAMPLE_COUNT_DETAILS,
   SAMPLE_COUNT_PARAMETER,

@@ -1,9 +1,9 @@
+import { EMPTY_FRAME } from '../../buffers/FrameBuffer';
 import { SpectrumAnalyzer } from '../../signal/spectrum';
 import { resampleUniformly } from '../../signal/UniformSignal';
 import type { EventOutput, OperationDescriptor } from '../types';
 import {
   createFramePair,
-  EMPTY_FRAME,
   planSignals,
   SAMPLE_COUNT_DETAILS,
   SAMPLE_COUNT_PARAMETER,

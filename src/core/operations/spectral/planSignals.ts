@@ -1,5 +1,5 @@
 import type { BufferKind } from '../../buffers/DataBuffer';
-import type { Frame } from '../../buffers/FrameBuffer';
+import { EMPTY_FRAME, type Frame } from '../../buffers/FrameBuffer';
 import type { BufferInfo } from '../../experiment/plan';
 import { MIN_HOP_SECONDS, planWindow, type WindowAnalyzer } from '../planWindow';
 import type { EventOutput, ParameterDescriptor, PlanContext, StepError, StepPlan } from '../types';
@@ -15,7 +15,6 @@ const FULL_WINDOW_FRACTION = 0.99;
 const MIN_PARTIAL_WINDOW_SECONDS = 0.05;
 
 export const SIGNAL_KINDS: readonly BufferKind[] = ['stream', 'array'];
-export const EMPTY_FRAME: Frame = { x: new Float64Array(0), y: new Float64Array(0) };
 
 export const SAMPLE_COUNT_PARAMETER: ParameterDescriptor = {
   key: 'sampleCount',

@@ -1,8 +1,8 @@
-import type { Frame } from '../../buffers/FrameBuffer';
+import { EMPTY_FRAME, type Frame } from '../../buffers/FrameBuffer';
 import { findMaxIndex } from '../../signal/peaks';
 import { createAxis, getMean, resampleUniformly } from '../../signal/UniformSignal';
 import type { OperationDescriptor } from '../types';
-import { createFramePair, EMPTY_FRAME, planSignalWindow } from './planSignals';
+import { createFramePair, planSignalWindow } from './planSignals';
 
 export const trigger: OperationDescriptor = {
   id: 'trigger',

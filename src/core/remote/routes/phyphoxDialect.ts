@@ -3,6 +3,7 @@ import type { RunData } from '../../buffers/RunData';
 import { findFirstAbove } from '../../common/binarySearch';
 import type { InputKind } from '../../experiment/inputKinds';
 import { parseConstant } from '../../experiment/operands';
+import { formatHeader } from '../../export/columns';
 import type { RunSession } from '../../session/RunSession';
 import { findBuffer } from '../findBuffer';
 import {
@@ -67,7 +68,10 @@ export function getPhyphoxConfig({ experiment, buffers }: RunData): HttpResponse
     })),
     export: [...buffersByClock].map(([clockId, group]) => ({
       set: clockId,
-      sources: group.map((buffer) => ({ label: getLabel(buffer), buffer: buffer.definition.id })),
+      sources: group.map((buffer) => ({
+        label: formatHeader(getBufferName(buffer), buffer.definition.unit),
+        buffer: buffer.definition.id,
+      })),
     })),
   });
 }
@@ -106,10 +110,5 @@ function selectAbove(buffer: DataBuffer, reference: DataBuffer, threshold: numbe
 }
 
 function isTimeBuffer(buffer: DataBuffer): boolean {
-  return buffer.kind === 'stream' && buffer.values === buffer.times;
-}
-
-function getLabel(buffer: DataBuffer): string {
-  const { unit } = buffer.definition;
-  return unit ? `${getBufferName(buffer)} (${unit})` : getBufferName(buffer);
+  return buffer.kind === 'stream' && buffer.isTimeChannel;
 }

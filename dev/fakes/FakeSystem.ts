@@ -1,10 +1,11 @@
+import type { DecimalSeparator } from '@/core/common/text';
 import type { SystemService } from '@/services/Services';
 
 export class FakeSystem implements SystemService {
   hapticCount = 0;
   keepAwakeCount = 0;
   openSettingsCount = 0;
-  decimalSeparator: '.' | ',' = '.';
+  decimalSeparator: DecimalSeparator = '.';
 
   readonly playHaptic = (): void => {
     this.hapticCount += 1;
@@ -21,5 +22,5 @@ export class FakeSystem implements SystemService {
     this.openSettingsCount += 1;
   };
 
-  readonly getDecimalSeparator = (): '.' | ',' => this.decimalSeparator;
+  readonly getDecimalSeparator = (): DecimalSeparator => this.decimalSeparator;
 }

@@ -1,3 +1,4 @@
+import type { DecimalSeparator } from '@/core/common/text';
 import type { SessionServices } from '@/core/session/ports';
 import type { CameraServices } from './camera';
 import type { FileService } from './files';
@@ -11,7 +12,7 @@ export interface SystemService {
   /** Opens the app's page in the system settings. */
   openSettings(): void;
   /** The decimal separator of the phone's region. */
-  getDecimalSeparator(): '.' | ',';
+  getDecimalSeparator(): DecimalSeparator;
 }
 
 /** Everything that the app needs from its host. The entry point passes it to `registerApp`. */

@@ -61,6 +61,11 @@ export function formatCount(count: number): string {
   return digits.length > 4 ? digits.replace(/\B(?=(\d{3})+$)/g, '\u202F') : digits;
 }
 
+/** Returns "1 row" or "800 rows". */
+export function formatNounCount(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 /** Formats as `m:ss.t`, or as `h:mm:ss` from one hour on. */
 export function formatDuration(seconds: number): string {
   const tenths = Math.floor(Math.max(0, seconds) * 10 + 1e-6);

@@ -3,7 +3,13 @@ import { getBuffer, type RunData } from '../buffers/RunData';
 import type { ViewElement } from '../experiment/elementSchema';
 import { getMainBinding } from '../experiment/views';
 import { type CoordinateFormat, formatCoordinates } from './formatCoordinates';
-import { appendUnit, formatMeasurement, formatNumber, NO_VALUE } from './formatNumber';
+import {
+  appendUnit,
+  formatMeasurement,
+  formatNounCount,
+  formatNumber,
+  NO_VALUE,
+} from './formatNumber';
 
 type Buffers = Pick<RunData, 'buffers'>;
 
@@ -84,7 +90,7 @@ export function getStatus(element: ViewElement, run: Buffers): Status {
 export function describeKeptPoints({ bindings }: ViewElement, run: Buffers): string {
   const column = bindings.map((id) => getBuffer(run, id)).find(({ kind }) => kind === 'table');
   if (!column?.length) return '';
-  return column.length === 1 ? '1 point kept' : `${column.length} points kept`;
+  return `${formatNounCount(column.length, 'point')} kept`;
 }
 
 /** Returns the unit as it follows a figure's title, where a lone degree sign is hard to see. */

@@ -1,3 +1,4 @@
+import { truncateText } from '../common/text';
 import type { ViewElement } from '../experiment/elementSchema';
 import { INPUT_KIND_DESCRIPTORS } from '../experiment/inputKinds';
 import { getMainBinding, getViewName, listElements } from '../experiment/views';
@@ -40,6 +41,7 @@ function describeElement(draft: Draft, element: ViewElement): string {
   const name = element.label || getVisibleNames(draft).get(getMainBinding(element) ?? '');
   const typeName = ELEMENT_TYPE_NAMES[element.type];
   if (!name || name === typeName) return typeName;
-  const shortName = name.length > MAX_LABEL_LENGTH ? `${name.slice(0, MAX_LABEL_LENGTH)}…` : name;
+  const shortName =
+    name.length > MAX_LABEL_LENGTH ? `${truncateText(name, MAX_LABEL_LENGTH)}…` : name;
   return `${typeName} “${shortName}”`;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { truncateText } from '../common/text';
 import { type Experiment, experimentSchema, MAX_TITLE_LENGTH } from '../experiment/schema';
 import { listElements } from '../experiment/views';
 
@@ -23,7 +24,7 @@ export function createDraft(id: string): Draft {
 
 export function duplicateExperiment(experiment: Experiment, id: string): Draft {
   const suffix = ' (copy)';
-  const title = experiment.title.slice(0, MAX_TITLE_LENGTH - suffix.length) + suffix;
+  const title = truncateText(experiment.title, MAX_TITLE_LENGTH - suffix.length) + suffix;
   return { ...experiment, id, title, builtIn: false, createdAt: '', updatedAt: '' };
 }
 

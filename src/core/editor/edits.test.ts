@@ -236,3 +236,9 @@ describe.each(BUILT_IN_EXPERIMENTS)('a duplicate of $id', (original) => {
     expect(actual).toEqual(steps.map(({ params }) => params.expression));
   });
 });
+
+it('does not split an emoji when it shortens the title of a duplicate', () => {
+  const original = { ...createDraft('id'), title: '🧪'.repeat(40) };
+
+  expect(duplicateExperiment(original, 'copy').title).toBe(`${'🧪'.repeat(36)} (copy)`);
+});

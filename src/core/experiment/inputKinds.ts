@@ -42,6 +42,8 @@ export interface InputKindDescriptor {
 }
 
 export const TIME_CHANNEL = 't';
+/** The unit g, in m/s². */
+export const STANDARD_GRAVITY = 9.80665;
 
 function describeVectorSensor(
   sensorName: string,

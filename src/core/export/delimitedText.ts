@@ -1,6 +1,5 @@
+import type { DecimalSeparator } from '../common/text';
 import { type Chunk, formatRowBatches, type Table } from './table';
-
-export type DecimalSeparator = '.' | ',';
 
 /** Without it, Excel reads "m/s²" in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,7 +1,8 @@
 import { strToU8 } from 'fflate';
 import type { RunData } from '../buffers/RunData';
+import type { DecimalSeparator } from '../common/text';
 import { type ExportColumn, getShownColumnIds, listColumns } from './columns';
-import { type DecimalSeparator, formatDelimitedText } from './delimitedText';
+import { formatDelimitedText } from './delimitedText';
 import { type Chunk, createTable } from './table';
 import { type Worksheet, writeWorkbook } from './workbook';
 

@@ -1,3 +1,5 @@
+import { truncateText } from '../common/text';
+
 const MAX_SHEET_NAME_LENGTH = 31;
 /** At 3 UTF-8 bytes per UTF-16 unit, this stays below the 255 bytes that file systems allow. */
 const MAX_FILE_STEM_LENGTH = 80;
@@ -39,9 +41,4 @@ export function createSheetNames(titles: readonly string[]): string[] {
       return name;
     }
   });
-}
-
-/** Never splits a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '');
 }

@@ -1,3 +1,4 @@
+import { formatNounCount } from '../display/formatNumber';
 import { fitNonlinear } from './fitNonlinear';
 import { LinearFit } from './LinearFit';
 import { forEachSlice, type SlicedTask } from '../common/slices';
@@ -17,8 +18,8 @@ export function* fitCurve(
   const pointCount = points.x.length;
   const minPointCount = model.parameters.length + (model.kind === 'linear' ? 0 : 1);
   if (pointCount < minPointCount) {
-    const noun = minPointCount === 1 ? 'point' : 'points';
-    return { status: 'tooFewPoints', message: `This fit needs at least ${minPointCount} ${noun}.` };
+    const message = `This fit needs at least ${formatNounCount(minPointCount, 'point')}.`;
+    return { status: 'tooFewPoints', message };
   }
   if (model.kind === 'nonlinear' && model.needsPositiveX && points.minX <= 0) {
     const message = 'This fit needs a range in which every x is above zero.';

@@ -1,5 +1,6 @@
 import { Series } from '../buffers/Series';
-import { type DecimalSeparator, isMissingValue, parseClockTime, parseNumber } from './parseCell';
+import type { DecimalSeparator } from '../common/text';
+import { isMissingValue, parseClockTime, parseNumber } from './parseCell';
 import type { RecordingColumn, RowIssue } from './types';
 
 const MAX_QUOTED_LENGTH = 24;

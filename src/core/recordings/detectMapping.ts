@@ -1,10 +1,10 @@
-import { TIME_CHANNEL } from '../experiment/inputKinds';
+import { STANDARD_GRAVITY, TIME_CHANNEL } from '../experiment/inputKinds';
 import type { Experiment } from '../experiment/schema';
 import { getTypicalMagnitude, inferPressureUnit, inferTimeUnit } from './inferUnits';
 import { matchExport } from './matchExport';
 import { getSensorLabel } from './matchInputs';
 import { isTimeHeader, parseHeader } from './parseHeader';
-import { findQuantity, findUnit, STANDARD_GRAVITY } from './quantities';
+import { findQuantity, findUnit } from './quantities';
 import { type HeaderMatch, recognizeHeader } from './recognizeHeader';
 import type {
   ColumnMapping,

@@ -1,4 +1,4 @@
-export type DecimalSeparator = '.' | ',';
+import type { DecimalSeparator } from '../common/text';
 
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const MISSING_PATTERN = /^(|[+-]?(nan|inf|infinity|∞)|n\/?a|#n\/a|null|none|-+|—)$/i;

@@ -3,10 +3,9 @@ import {
   INPUT_KIND_DESCRIPTORS,
   INPUT_KINDS,
   type InputKind,
+  STANDARD_GRAVITY,
   TIME_CHANNEL,
 } from '../experiment/inputKinds';
-
-export const STANDARD_GRAVITY = 9.80665;
 
 export interface Unit {
   symbol: string;

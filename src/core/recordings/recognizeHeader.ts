@@ -1,3 +1,4 @@
+import { getBaseName } from '../common/text';
 import type { InputKind } from '../experiment/inputKinds';
 import { type ParsedHeader, splitWords } from './parseHeader';
 import { findQuantity, findUnit } from './quantities';
@@ -59,7 +60,7 @@ export function recognizeHeader(header: ParsedHeader, fileName: string): HeaderM
 
 function recognizeAxis(header: ParsedHeader, axis: string, fileName: string): HeaderMatch | null {
   const { unit } = header;
-  const name = header.name || splitWords(fileName.replace(/.*[/\\]/, '')).join(' ');
+  const name = header.name || splitWords(getBaseName(fileName)).join(' ');
   if (OTHER_VECTOR_PATTERN.test(name)) return null;
 
   const kinds = VECTOR_NAMES.map(([kind]) => kind);

@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import type { DecimalSeparator } from '../common/text';
 import { type AccessControl, checkOrigin } from './AccessControl';
 import {
   createJsonResponse,
@@ -23,7 +24,7 @@ export interface RouterContext extends CommandContext {
   access: AccessControl;
   sessionId: string;
   /** The default for exports. */
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
 }
 
 interface Target {

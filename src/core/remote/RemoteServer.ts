@@ -1,3 +1,4 @@
+import type { DecimalSeparator } from '../common/text';
 import type { RunSession } from '../session/RunSession';
 import { AccessControl, createCode } from './AccessControl';
 import { HttpServer } from './http/HttpServer';
@@ -16,7 +17,7 @@ const BIND_RETRY_SECONDS = 15;
 export interface ServerOptions {
   port: number;
   /** The default for exports. */
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
 }
 
 export interface ListeningState extends Endpoint {

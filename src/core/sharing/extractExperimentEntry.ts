@@ -1,4 +1,5 @@
 import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
+import { getBaseName } from '../common/text';
 import { EXPERIMENT_ENTRY_NAME } from './packExperiment';
 import { MAX_EXPERIMENT_FILE_BYTES, RefusalError, REFUSALS } from './refusals';
 
@@ -36,14 +37,13 @@ export function listEntries(zipBytes: Uint8Array): UnzipFileInfo[] {
 
 /** Prefers `experiment.json` in any directory, then a JSON file under another name. */
 function selectEntry(entries: readonly UnzipFileInfo[]): UnzipFileInfo {
-  const getBaseName = ({ name }: UnzipFileInfo): string =>
-    name.replace(/.*[/\\]/, '').toLowerCase();
-  const namedEntries = entries.filter((entry) => getBaseName(entry) === EXPERIMENT_ENTRY_NAME);
-  const jsonEntries = entries.filter((entry) => getBaseName(entry).endsWith('.json'));
+  const getLowerCaseName = ({ name }: UnzipFileInfo): string => getBaseName(name).toLowerCase();
+  const namedEntries = entries.filter((entry) => getLowerCaseName(entry) === EXPERIMENT_ENTRY_NAME);
+  const jsonEntries = entries.filter((entry) => getLowerCaseName(entry).endsWith('.json'));
   const candidates = namedEntries.length > 0 ? namedEntries : jsonEntries;
   if (candidates.length === 1) return candidates[0];
   if (namedEntries.length > 1) throw new RefusalError(REFUSALS.severalEntries);
-  const isPhyphox = entries.some((entry) => getBaseName(entry).endsWith('.phyphox'));
+  const isPhyphox = entries.some((entry) => getLowerCaseName(entry).endsWith('.phyphox'));
   throw new RefusalError(isPhyphox ? REFUSALS.phyphox : REFUSALS.noEntry);
 }
 

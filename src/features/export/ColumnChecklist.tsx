@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@/core/display/formatNumber';
+import { formatNounCount } from '@/core/display/formatNumber';
 import type { ExportColumn } from '@/core/export/columns';
 import { CheckboxRow } from '@/ui/CheckboxRow';
 import { Divider } from '@/ui/Divider';
@@ -38,7 +38,7 @@ export function ColumnChecklist({
           {index > 0 && <Divider />}
           <CheckboxRow
             label={header}
-            detail={length === 0 ? 'empty' : formatQuantity(length, 'value')}
+            detail={length === 0 ? 'empty' : formatNounCount(length, 'value')}
             isChecked={selectedIds.includes(id)}
             onChange={(isChecked) =>
               onChange(
@@ -50,11 +50,6 @@ export function ColumnChecklist({
       ))}
     </View>
   );
-}
-
-/** Returns "1 row" or "800 rows". */
-export function formatQuantity(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { formatNounCount } from '@/core/display/formatNumber';
 import { ProgressFooter } from '@/ui/ProgressFooter';
-import { formatQuantity } from './ColumnChecklist';
 import type { ExportFailure, ExportState } from './useExport';
 
 const FAILURE_MESSAGES: Record<ExportFailure, string> = {
@@ -24,7 +24,7 @@ export function ExportFooter({
 }: ExportFooterProps): ReactElement {
   return (
     <ProgressFooter
-      startLabel={rowCount > 0 ? `Export ${formatQuantity(rowCount, 'row')}` : 'Select a column'}
+      startLabel={rowCount > 0 ? `Export ${formatNounCount(rowCount, 'row')}` : 'Select a column'}
       disabled={rowCount === 0 || state.status === 'sharing'}
       progress={
         state.status === 'writing'

@@ -1,6 +1,7 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DecimalSeparator } from '@/core/common/text';
 import type { ExportFormat } from '@/core/export/exportRun';
 import { countRows } from '@/core/export/table';
 import type { RunSource } from '@/core/session/RunSource';
@@ -21,7 +22,7 @@ const FORMAT_OPTIONS: Option<ExportFormat>[] = [
   { value: 'xlsx', label: 'Excel (XLSX)' },
 ];
 
-const SEPARATOR_OPTIONS: Option<'.' | ','>[] = [
+const SEPARATOR_OPTIONS: Option<DecimalSeparator>[] = [
   { value: '.', label: '9.81' },
   { value: ',', label: '9,81' },
 ];

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatNounCount } from '@/core/display/formatNumber';
 import type { Experiment } from '@/core/experiment/schema';
 import { getViewName } from '@/core/experiment/views';
 import { useServices } from '@/services/ServicesContext';
@@ -92,7 +93,7 @@ function listFacts(experiment: Experiment): [name: string, value: string][] {
   const { steps, views, audioOutput } = experiment;
   const facts: [string, string][] = [
     ['Sensors', getSensorNames(experiment).join(', ') || 'None'],
-    ['Analysis', steps.length === 1 ? '1 step' : `${steps.length} steps`],
+    ['Analysis', formatNounCount(steps.length, 'step')],
     ['Views', views.map((view) => getViewName(experiment, view)).join(', ')],
   ];
   return audioOutput ? [...facts, ['Sound', `Plays a ${audioOutput.kind}`]] : facts;

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import ListX from 'lucide-react-native/icons/list-x';
 import { Fragment, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { getBaseName } from '@/core/common/text';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { getSensorLabel } from '@/core/recordings/matchInputs';
 import type { ColumnReference } from '@/core/recordings/types';
@@ -17,7 +18,7 @@ import { ImportLayout } from '../importFile/ImportLayout';
 import { useSlicedResult } from '../inspector/useSlicedResult';
 import { ColumnList } from './ColumnList';
 import { ColumnSheet } from './ColumnSheet';
-import { describeSeries, describeSkippedRows, getBaseName } from './describeRecording';
+import { describeSeries, describeSkippedRows } from './describeRecording';
 import { ExperimentSheet } from './ExperimentSheet';
 import type { OpenedRecording } from './useOpenedRecording';
 

@@ -1,3 +1,4 @@
+import { getBaseName } from '@/core/common/text';
 import { formatCount, formatDuration, formatSignificant } from '@/core/display/formatNumber';
 import type { SensorSeries } from '@/core/recordings/extractSeries';
 import { findQuantity } from '@/core/recordings/quantities';
@@ -5,10 +6,6 @@ import { describeRowIssue } from '@/core/recordings/selectRows';
 import type { ColumnRole, RecordingColumn } from '@/core/recordings/types';
 
 const SAMPLE_VALUE_COUNT = 3;
-
-export function getBaseName(path: string): string {
-  return path.replace(/.*[/\\]/, '');
-}
 
 export function describeSeries({ times }: SensorSeries): string {
   if (times.length === 1) return '1 sample';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import type { RunData } from '@/core/buffers/RunData';
 import { runInSlices } from '@/core/common/slices';
+import { truncateText } from '@/core/common/text';
 import { Engine } from '@/core/engine/Engine';
 import { feedEngine } from '@/core/recordings/feedEngine';
 import type { InputFeeds } from '@/core/recordings/matchInputs';
@@ -61,7 +62,7 @@ export function useRecordingImport(): RecordingImport {
 
       const stem = fileName.replace(/\.(csv|tsv|txt|zip)$/i, '').trim();
       const details = {
-        name: [...(stem || engine.experiment.title)].slice(0, MAX_RUN_NAME_LENGTH).join(''),
+        name: truncateText(stem || engine.experiment.title, MAX_RUN_NAME_LENGTH),
         note: `Imported from ${fileName}`,
         startedAt: clock.getDate(),
       };

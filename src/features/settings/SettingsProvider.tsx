@@ -7,6 +7,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import type { DecimalSeparator } from '@/core/common/text';
 import { useServices } from '@/services/ServicesContext';
 import type { Database } from '@/services/storage';
 import { migrateDatabase } from '@/storage/migrations';
@@ -14,7 +15,7 @@ import { readSettings, type StoredSettings, writeSetting } from '@/storage/setti
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
 export interface Settings extends StoredSettings {
-  decimalSeparator: '.' | ',';
+  decimalSeparator: DecimalSeparator;
 }
 
 interface SettingsContextValue {

@@ -8,15 +8,13 @@ import {
 } from 'expo-sensors';
 import { Platform } from 'react-native';
 import type { Clock } from '@/core/common/Clock';
+import { STANDARD_GRAVITY } from '@/core/experiment/inputKinds';
 import type { PermissionService } from '@/core/session/ports';
 import { ProximitySensor } from '../../../modules/physics-lab-device';
 import type { DeviceAdapters } from '../DeviceAdapters';
 import { createSensorSource } from './createSensorSource';
 import { createLocationSource, locationPermission } from './location';
 import type { Reading } from './Reading';
-
-/** expo-sensors reports the accelerometer in multiples of this, in m/s². */
-const STANDARD_GRAVITY = 9.80665;
 
 interface VectorMeasurement {
   x: number;
@@ -33,7 +31,7 @@ const motionPermission: PermissionService = {
 
 export function createSensorAdapters(clock: Clock): DeviceAdapters {
   const isIos = Platform.OS === 'ios';
-  // Face up and at rest, iOS reports −1 g on z and Android +1 g.
+  // expo-sensors reports the accelerometer in g. Face up and at rest, z is −1 on iOS, +1 on Android.
   const accelerationSign = isIos ? -1 : 1;
   return {
     inputs: {

@@ -1,5 +1,6 @@
 import type { RunData } from '@/core/buffers/RunData';
 import { Emitter } from '@/core/common/Emitter';
+import { truncateText } from '@/core/common/text';
 import type { Database, SqlRow, SqlValue } from '@/services/storage';
 import { readRun, type StoredRun } from './readRun';
 import {
@@ -99,7 +100,7 @@ export class RunStore {
       [experimentTitle],
     );
     const usedNames = new Set(rows.map((row) => row.name));
-    const prefix = [...experimentTitle].slice(0, MAX_NAME_PREFIX_LENGTH).join('');
+    const prefix = truncateText(experimentTitle, MAX_NAME_PREFIX_LENGTH);
     let runNumber = rows.length + 1;
     while (usedNames.has(`${prefix} ${runNumber}`)) runNumber += 1;
     return `${prefix} ${runNumber}`;

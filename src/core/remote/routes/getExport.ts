@@ -1,5 +1,5 @@
 import type { RunData } from '../../buffers/RunData';
-import type { DecimalSeparator } from '../../export/delimitedText';
+import type { DecimalSeparator } from '../../common/text';
 import { EXPORT_FORMATS, EXPORT_MIME_TYPES, exportRun } from '../../export/exportRun';
 import { createSafeFileName } from '../../export/names';
 import { HttpError, type HttpRequest, type HttpResponse } from '../http/messages';

@@ -1,7 +1,7 @@
 import { type Clock, yieldToEventLoop } from './Clock';
 
 /** A long task yields to the event loop once it has held the thread for this long. */
-const SLICE_BUDGET_SECONDS = 0.03;
+export const SLICE_BUDGET_SECONDS = 0.03;
 /** About 10 ms of the costliest loop on the phone's interpreter. */
 const INDICES_PER_SLICE = 2000;
 

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { yieldToEventLoop } from '@/core/common/Clock';
+import { SLICE_BUDGET_SECONDS } from '@/core/common/slices';
 import { EXPORT_MIME_TYPES, type ExportOptions, exportRun } from '@/core/export/exportRun';
 import { createSafeFileName } from '@/core/export/names';
 import { WorkbookSizeError } from '@/core/export/workbook';
@@ -8,9 +9,7 @@ import { RunSession } from '@/core/session/RunSession';
 import type { RunSource } from '@/core/session/RunSource';
 import type { TemporaryFile } from '@/services/files';
 import { useServices } from '@/services/ServicesContext';
-
-/** A timer can take a whole display frame, so it is not set after every chunk. */
-const SLICE_SECONDS = 0.03;
+import { writeTemporaryFile } from '@/services/writeTemporaryFile';
 
 export type ExportFailure = 'write' | 'share' | 'workbookSize';
 
@@ -47,22 +46,18 @@ export function useExport(source: RunSource, runName: string): ExportTask {
     // All unsaved runs of an experiment have its title, so their files would replace each other.
     const stem =
       source instanceof RunSession ? `${runName} ${formatTimestamp(clock.getDate())}` : runName;
-    const file = await files.createTemporaryFile(createSafeFileName(stem, options.format));
-    try {
-      let sliceStartSeconds = clock.getSeconds();
+    const fileName = createSafeFileName(stem, options.format);
+    return writeTemporaryFile(files, fileName, async (file) => {
+      let deadline = clock.getSeconds() + SLICE_BUDGET_SECONDS;
       for (const bytes of chunks) {
         await file.write(bytes);
-        if (clock.getSeconds() - sliceStartSeconds > SLICE_SECONDS) {
+        if (clock.getSeconds() > deadline) {
           await yieldToEventLoop(clock);
-          sliceStartSeconds = clock.getSeconds();
+          deadline = clock.getSeconds() + SLICE_BUDGET_SECONDS;
         }
-        if (signal.aborted) throw new Error('export was cancelled');
+        if (signal.aborted) throw new Error('export was cancelled through signal');
       }
-    } catch (error) {
-      await file.discard();
-      throw error;
-    }
-    return file;
+    });
   }
 
   async function start(options: ExportOptions): Promise<void> {

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { createSafeFileName } from '@/core/export/names';
 import type { FileService } from '@/services/files';
 import { useServices } from '@/services/ServicesContext';
+import { writeTemporaryFile } from '@/services/writeTemporaryFile';
 import { IconButton } from '@/ui/IconButton';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -63,12 +64,7 @@ async function shareGraph(
   const bytes = image.encodeToBytes();
   image.dispose();
 
-  const file = await files.createTemporaryFile(createSafeFileName(content.title, 'png'));
-  try {
-    await file.write(bytes);
-  } catch (error) {
-    await file.discard();
-    throw error;
-  }
+  const fileName = createSafeFileName(content.title, 'png');
+  const file = await writeTemporaryFile(files, fileName, (output) => output.write(bytes));
   await file.share('image/png');
 }

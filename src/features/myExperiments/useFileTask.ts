@@ -4,6 +4,7 @@ import type { Experiment } from '@/core/experiment/schema';
 import { createSafeFileName } from '@/core/export/names';
 import { packExperiment } from '@/core/sharing/packExperiment';
 import { useServices } from '@/services/ServicesContext';
+import { writeTemporaryFile } from '@/services/writeTemporaryFile';
 import { getImportRoute } from '../importFile/redirectSystemPath';
 
 interface FileTask {
@@ -28,13 +29,9 @@ export function useShareExperiment(experiment: Experiment): FileTask {
   const { files } = useServices();
   const errorMessage = 'The file could not be shared. Check that your phone has free space.';
   return useFileTask(errorMessage, async () => {
-    const file = await files.createTemporaryFile(createSafeFileName(experiment.title, 'zip'));
-    try {
-      await file.write(packExperiment(experiment));
-    } catch (error) {
-      await file.discard();
-      throw error;
-    }
+    const fileName = createSafeFileName(experiment.title, 'zip');
+    const bytes = packExperiment(experiment);
+    const file = await writeTemporaryFile(files, fileName, (output) => output.write(bytes));
     await file.share('application/zip');
   });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { yieldToEventLoop } from '@/core/common/Clock';
 import { SLICE_BUDGET_SECONDS } from '@/core/common/slices';
 import { EXPORT_MIME_TYPES, type ExportOptions, exportRun } from '@/core/export/exportRun';
@@ -10,6 +10,7 @@ import type { RunSource } from '@/core/session/RunSource';
 import type { TemporaryFile } from '@/services/files';
 import { useServices } from '@/services/ServicesContext';
 import { writeTemporaryFile } from '@/services/writeTemporaryFile';
+import { useCancellation } from '@/ui/useCancellation';
 
 export type ExportFailure = 'write' | 'share' | 'workbookSize';
 
@@ -28,9 +29,7 @@ interface ExportTask {
 export function useExport(source: RunSource, runName: string): ExportTask {
   const { clock, files } = useServices();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
-  const abortController = useRef<AbortController | null>(null);
-
-  useEffect(() => () => abortController.current?.abort(), []);
+  const cancellation = useCancellation();
 
   async function writeFile(options: ExportOptions, signal: AbortSignal): Promise<TemporaryFile> {
     if (source instanceof EngineController) await source.waitForAnalysis();
@@ -61,9 +60,7 @@ export function useExport(source: RunSource, runName: string): ExportTask {
   }
 
   async function start(options: ExportOptions): Promise<void> {
-    abortController.current?.abort();
-    abortController.current = new AbortController();
-    const { signal } = abortController.current;
+    const signal = cancellation.renewSignal();
     let failure: ExportFailure = 'write';
     try {
       setState({ status: 'writing', percent: 0 });
@@ -81,7 +78,7 @@ export function useExport(source: RunSource, runName: string): ExportTask {
   }
 
   function cancel(): void {
-    abortController.current?.abort();
+    cancellation.abort();
     setState({ status: 'idle' });
   }
 

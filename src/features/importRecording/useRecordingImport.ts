@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { RunData } from '@/core/buffers/RunData';
 import { runInSlices } from '@/core/common/slices';
 import { truncateText } from '@/core/common/text';
@@ -10,6 +10,7 @@ import { RecordingError } from '@/core/recordings/refusals';
 import { useServices } from '@/services/ServicesContext';
 import { describeWriteError } from '@/storage/describeWriteError';
 import { MAX_RUN_NAME_LENGTH } from '@/storage/runs/runSummary';
+import { useCancellation } from '@/ui/useCancellation';
 import { useRunStore } from '../savedRuns/useRunStore';
 
 export interface ImportRequest {
@@ -33,31 +34,24 @@ export function useRecordingImport(): RecordingImport {
   const store = useRunStore();
   const [progress, setProgress] = useState<RecordingImport['progress']>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const controllerRef = useRef<AbortController | null>(null);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const cancellation = useCancellation();
 
   function cancel(): void {
-    controllerRef.current?.abort();
-    controllerRef.current = null;
+    cancellation.abort();
     setProgress(null);
   }
 
   async function start({ settings, feeds, pauseTimes, fileName }: ImportRequest): Promise<void> {
-    if (controllerRef.current) return;
-    const { signal } = (controllerRef.current = new AbortController());
-    const reportAs = (label: string) => (fraction: number) => setProgress({ label, fraction });
+    const signal = cancellation.renewSignal();
+    const reportAnalysis = (fraction: number): void =>
+      setProgress({ label: 'Analysing', fraction });
+    const reportSaving = (fraction: number): void => setProgress({ label: 'Saving', fraction });
     setErrorMessage(null);
-    reportAs('Analysing')(0);
+    reportAnalysis(0);
     try {
       const engine = new Engine(settings.experiment);
       engine.copyStaticValues(settings);
-      await runInSlices(
-        feedEngine(engine, feeds, pauseTimes),
-        clock,
-        signal,
-        reportAs('Analysing'),
-      );
+      await runInSlices(feedEngine(engine, feeds, pauseTimes), clock, signal, reportAnalysis);
       if (signal.aborted) return;
 
       const stem = fileName.replace(/\.(csv|tsv|txt|zip)$/i, '').trim();
@@ -68,7 +62,7 @@ export function useRecordingImport(): RecordingImport {
       };
       const runId = await store.saveRun(engine, details, {
         signal,
-        onProgress: reportAs('Saving'),
+        onProgress: reportSaving,
       });
       router.replace(`/run/${runId}`);
     } catch (error) {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { runInSlices } from '@/core/common/slices';
 import type { Range } from '@/core/display/graph/decimateTrace';
 import { planExperiment } from '@/core/experiment/planExperiment';
@@ -7,6 +7,7 @@ import { getRetainedRange, reanalyzeRun } from '@/core/reanalysis/reanalyzeRun';
 import { EngineController } from '@/core/session/EngineController';
 import type { RunSource } from '@/core/session/RunSource';
 import { useServices } from '@/services/ServicesContext';
+import { useCancellation } from '@/ui/useCancellation';
 
 /** A range may start this much before the first retained sample and still count as retained. */
 const RANGE_TOLERANCE_SECONDS = 1e-6;
@@ -36,16 +37,15 @@ export function useReanalysis(savedSource: RunSource): Reanalysis {
   const [outcome, setOutcome] = useState<Reanalysis['outcome']>(null);
   const [progress, setProgress] = useState<number | null>(null);
   const [retainedRange, setRetainedRange] = useState<Range | null>(null);
-  const abortController = useRef<AbortController | null>(null);
+  const cancellation = useCancellation();
   const source = outcome?.controller ?? savedSource;
   const { experiment } = savedSource.run;
   const isComputable = useMemo(() => planExperiment(experiment).issues.length === 0, [experiment]);
 
-  useEffect(() => () => abortController.current?.abort(), []);
   useEffect(() => () => outcome?.controller.dispose(), [outcome]);
 
   function cancel(): void {
-    abortController.current?.abort();
+    cancellation.abort();
     setProgress(null);
     setRetainedRange(null);
   }
@@ -59,7 +59,7 @@ export function useReanalysis(savedSource: RunSource): Reanalysis {
     const copy = isRetained || range ? null : copyRunForCorrection(source.run);
     if (!isRetained && !copy) return setRetainedRange(retained);
 
-    const { signal } = (abortController.current = new AbortController());
+    const signal = cancellation.renewSignal();
     const engine =
       copy ?? (await runInSlices(reanalyzeRun(source.run, requested), clock, signal, setProgress));
     if (!engine) return;

@@ -7,15 +7,17 @@ import {
 } from '@/core/display/graph/tracePath';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { createMarkerPath, getMarkerFractions } from '@/features/graph/seriesMarkers';
+import {
+  FADED_DOT_OPACITY,
+  GUIDE_DASH_PATTERN,
+  LARGE_DOT_DIAMETER,
+  MAX_LARGE_DOT_COUNT,
+  SMALL_DOT_DIAMETER,
+} from '@/features/graph/traceStyle';
 import { getSeriesColor, getTint } from '@/ui/palette';
 import { getPalette } from '../theme';
 
 const LINE_WIDTH = 1.7;
-const LARGE_DOT_DIAMETER = 7;
-const SMALL_DOT_DIAMETER = 3.5;
-const MAX_LARGE_DOT_COUNT = 60;
-const FADED_DOT_OPACITY = 0.55;
-const GUIDE_DASH_PATTERN = [5, 4];
 
 export function paintGraph(
   context: CanvasRenderingContext2D,

@@ -6,8 +6,8 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, sheet: 24, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 /** From this window width on, screens use two columns. */
 export const WIDE_LAYOUT_WIDTH = 700;
-/** Lists and forms are centered at this width on large screens. */
-export const MAX_CONTENT_WIDTH = 720;
+/** The style that centers a list or a form on a large screen. */
+export const CONTENT_COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 /** From this system text size factor on, content that sits side by side is stacked. */
 export const LARGE_FONT_SCALE = 1.4;
 

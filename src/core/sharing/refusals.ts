@@ -7,6 +7,7 @@ export const MAX_EXPERIMENT_FILE_BYTES = 5 * 1024 * 1024;
 export const REFUSALS = {
   tooLarge: 'This file is larger than 5 MB, the limit for an experiment.',
   expandsTooFar: 'This zip unpacks to more than 5 MB, the limit for an experiment.',
+  unreadable: 'This file could not be opened. Save it to your phone, then use Import file.',
   empty: 'This file is empty. It may not have finished downloading.',
   damagedZip: 'This zip is damaged or locked with a password. Ask for it to be sent again.',
   noEntry: `This zip doesn't hold an experiment: there is no ${EXPERIMENT_ENTRY_NAME} in it.`,

@@ -6,7 +6,7 @@ import type { Draft, DraftPart } from '@/core/editor/draft';
 import { Banner } from '@/ui/Banner';
 import { Screen, useBottomPadding } from '@/ui/Screen';
 import { SegmentedControl } from '@/ui/SegmentedControl';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN, SPACING } from '@/ui/theme';
 import { AnalysisTab } from './analysis/AnalysisTab';
 import { EditorContext } from './EditorContext';
 import { EditorHeader } from './EditorHeader';
@@ -112,7 +112,7 @@ export function ExperimentEditor({ draft: initialDraft, isRecovered }: EditorSta
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN },
   tabs: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   banner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -10,14 +10,15 @@ import {
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { getSeriesColor, getTint, type Palette } from '@/ui/palette';
 import { createMarkerPath, getMarkerFractions } from './seriesMarkers';
+import {
+  FADED_DOT_OPACITY,
+  GUIDE_DASH_PATTERN,
+  LARGE_DOT_DIAMETER,
+  MAX_LARGE_DOT_COUNT,
+  SMALL_DOT_DIAMETER,
+} from './traceStyle';
 
 const LINE_WIDTH = 1.6;
-const LARGE_DOT_DIAMETER = 7;
-const SMALL_DOT_DIAMETER = 3.5;
-const MAX_LARGE_DOT_COUNT = 60;
-/** Dense dots fade under a fitted line, which would be lost in them. */
-const FADED_DOT_OPACITY = 0.55;
-const GUIDE_DASH_PATTERN = [5, 4];
 
 interface PlotTracesProps {
   data: GraphData;

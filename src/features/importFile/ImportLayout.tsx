@@ -5,7 +5,7 @@ import { IconTile } from '@/ui/IconTile';
 import { Screen, useBottomPadding } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN, SPACING } from '@/ui/theme';
 
 interface ImportLayoutProps {
   icon: LucideIcon;
@@ -44,7 +44,7 @@ export function ImportLayout(props: ImportLayoutProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN },
   content: { gap: SPACING.md, padding: SPACING.lg },
   heading: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.lg },
   centered: { textAlign: 'center' },

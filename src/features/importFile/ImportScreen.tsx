@@ -1,18 +1,15 @@
-import { router, useRoute } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { z } from 'zod';
 import type { ExperimentFileResult } from '@/core/sharing/readExperimentFile';
 import { useServices } from '@/services/ServicesContext';
 import { LoadingScreen } from '@/ui/MessageScreen';
 import { ImportPreview } from './ImportPreview';
 import { ImportRefusal } from './ImportRefusal';
 import { inspectFile } from './inspectFile';
-
-const paramsSchema = z.object({ uri: z.string() }).catch({ uri: '' });
+import { useUriParam } from './useUriParam';
 
 export function ImportScreen(): ReactElement {
-  // useLocalSearchParams decodes a second time, which breaks a content URI that contains %2F.
-  const { uri } = paramsSchema.parse(useRoute().params);
+  const uri = useUriParam();
   return <OpenedFile key={uri} uri={uri} />;
 }
 

@@ -1,6 +1,7 @@
 import { isRecordingFile } from '@/core/recordings/isRecordingFile';
 import { MAX_RECORDING_BYTES } from '@/core/recordings/refusals';
 import { type ExperimentFileResult, readExperimentFile } from '@/core/sharing/readExperimentFile';
+import { REFUSALS } from '@/core/sharing/refusals';
 import type { FileService } from '@/services/files';
 
 export type FileContents = ExperimentFileResult | { status: 'recording' };
@@ -17,7 +18,6 @@ export async function inspectFile(files: FileService, uri: string): Promise<File
     const bytes = await file.readBytes();
     return isRecordingFile(bytes) ? { status: 'recording' } : readExperimentFile(bytes);
   } catch {
-    const message = 'This file could not be opened. Save it to your phone, then use Import file.';
-    return { status: 'refused', messages: [message] };
+    return { status: 'refused', messages: [REFUSALS.unreadable] };
   }
 }

@@ -1,7 +1,6 @@
-import { useRoute } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import { useUriParam } from '@/features/importFile/useUriParam';
 import { Card } from '@/ui/Card';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { goBack } from '@/ui/ScreenHeader';
@@ -12,11 +11,8 @@ import { ImportRefusal } from '../importFile/ImportRefusal';
 import { RecordingPreview } from './RecordingPreview';
 import { useOpenedRecording } from './useOpenedRecording';
 
-const paramsSchema = z.object({ uri: z.string() }).catch({ uri: '' });
-
 export function ImportRecordingScreen(): ReactElement {
-  // useLocalSearchParams decodes a second time, which breaks a content URI that contains %2F.
-  const { uri } = paramsSchema.parse(useRoute().params);
+  const uri = useUriParam();
   return <RecordingImport key={uri} uri={uri} />;
 }
 

@@ -10,13 +10,11 @@ import {
   RecordingError,
 } from '@/core/recordings/refusals';
 import type { Recording } from '@/core/recordings/types';
+import { REFUSALS } from '@/core/sharing/refusals';
 import { BUILT_IN_EXPERIMENTS } from '@/experiments';
 import { useServices } from '@/services/ServicesContext';
 import { listExperiments } from '@/storage/experiments';
 import { useDatabase } from '../settings/SettingsProvider';
-
-const UNREADABLE_MESSAGE =
-  'This file could not be opened. Save it to your phone, then use Import file.';
 
 export interface OpenedRecording {
   fileName: string;
@@ -62,7 +60,7 @@ export function useOpenedRecording(uri: string): RecordingState {
       setState({ status: 'opened', opened });
     }
     openRecording().catch((error: unknown) => {
-      const message = error instanceof RecordingError ? error.message : UNREADABLE_MESSAGE;
+      const message = error instanceof RecordingError ? error.message : REFUSALS.unreadable;
       setState({ status: 'refused', message });
     });
     return () => controller.abort();

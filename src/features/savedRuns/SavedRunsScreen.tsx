@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, useBottomPadding } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN, SPACING } from '@/ui/theme';
 import { EmptyRunList } from './EmptyRunList';
 import { SavedRunRow } from './SavedRunRow';
 import { useRunList } from './useRunStore';
@@ -34,6 +34,6 @@ export function SavedRunsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN },
   list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

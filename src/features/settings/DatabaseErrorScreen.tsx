@@ -1,26 +1,21 @@
-import { SplashScreen } from 'expo-router';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
-import { type ReactElement, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import type { ReactElement } from 'react';
+import { FallbackRoot } from '@/features/shell/FallbackRoot';
 import { StorageFullError } from '@/services/storage';
 import { NewerDatabaseError } from '@/storage/migrations';
 import { MessageScreen } from '@/ui/MessageScreen';
-import { DARK_PALETTE, LIGHT_PALETTE } from '@/ui/palette';
 import { TextButton } from '@/ui/TextButton';
-import { PaletteContext } from '@/ui/theme';
 
 interface DatabaseErrorScreenProps {
   error: unknown;
   onRetry(): void;
 }
 
-/** Shown before the settings have loaded, so it hides the splash screen and sets the palette. */
+/** Shown instead of the app when the database cannot be opened or migrated. */
 export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps): ReactElement {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  useEffect(() => SplashScreen.hide(), []);
   return (
-    <PaletteContext value={palette}>
+    <FallbackRoot>
       {error instanceof NewerDatabaseError ? (
         <MessageScreen
           icon={CircleArrowUp}
@@ -36,6 +31,6 @@ export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps
           <TextButton label="Try again" onPress={onRetry} />
         </MessageScreen>
       )}
-    </PaletteContext>
+    </FallbackRoot>
   );
 }

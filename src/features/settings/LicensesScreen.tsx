@@ -6,7 +6,7 @@ import { Screen, useBottomPadding } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/ui/theme';
+import { CONTENT_COLUMN, SPACING } from '@/ui/theme';
 import { DisclosureRow } from './DisclosureRow';
 import { LICENSES } from './licenses.generated';
 import type { PackageLicense } from './PackageLicense';
@@ -45,7 +45,7 @@ export function LicensesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN },
   list: { paddingHorizontal: 20 },
   row: { paddingVertical: SPACING.xs },
 });

@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
-import { MAX_CONTENT_WIDTH, SPACING, usePalette } from '@/ui/theme';
+import { CONTENT_COLUMN, SPACING, usePalette } from '@/ui/theme';
 import { DisclosureRow } from './DisclosureRow';
 import { RemotePortSheet } from './RemotePortSheet';
 import { useSettingsContext } from './SettingsProvider';
@@ -150,9 +150,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN,
     gap: 20,
     paddingHorizontal: SPACING.lg,
   },

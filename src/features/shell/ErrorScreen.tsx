@@ -1,18 +1,14 @@
-import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import type { ReactElement } from 'react';
 import { MessageScreen } from '@/ui/MessageScreen';
-import { DARK_PALETTE, LIGHT_PALETTE } from '@/ui/palette';
 import { TextButton } from '@/ui/TextButton';
-import { PaletteContext } from '@/ui/theme';
+import { FallbackRoot } from './FallbackRoot';
 
 /** Replaces the root layout after an unexpected error, so it cannot use the layout's providers. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  useEffect(() => SplashScreen.hide(), []);
   return (
-    <PaletteContext value={palette}>
+    <FallbackRoot>
       <MessageScreen
         icon={TriangleAlert}
         title="Something went wrong"
@@ -20,6 +16,6 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
       >
         <TextButton label="Restart" onPress={() => void retry()} />
       </MessageScreen>
-    </PaletteContext>
+    </FallbackRoot>
   );
 }

@@ -120,7 +120,7 @@ export class RunScreen {
     this.panel?.dispose();
     this.panel = new ViewPanel(definition.view, {
       canControl: definition.role === 'control',
-      sendCommand,
+      sendCommand: (command) => sendCommand({ ...command, view: String(this.shownViewIndex) }),
       getZoom: (index) => this.zoomRanges.get(index) ?? null,
       setZoom: (index, range) => this.setZoom(index, range),
     });

@@ -1,5 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { getLastValue } from '@test/engineHelpers';
+import { createTestEngine, getLastValue, parseExperiment } from '@test/engineHelpers';
 import { REMOTE_EXPERIMENT, startLoopbackServer } from '@test/remoteHelpers';
 import { unpackGraph } from '../packFigures';
 import { START_TIMEOUT_SECONDS } from './runCommand';
@@ -158,6 +158,26 @@ describe('POST /control', () => {
     const { sendCommand, session } = await startLoopbackServer();
     await sendCommand('cmd=trigger&element=button');
     expect(getLastValue(session.run, 'pressCount')).toBe(1);
+  });
+
+  it('presses the button of the given view when two views use one element id', async () => {
+    const createView = (id) => ({
+      id,
+      elements: [{ id: 'button', type: 'button', bindings: [id] }],
+    });
+    const { sendCommand, session } = await startLoopbackServer(
+      parseExperiment({ buffers: [{ id: 'a' }, { id: 'b' }], views: ['a', 'b'].map(createView) }),
+    );
+    await sendCommand('cmd=trigger&element=button&view=1');
+    expect(['a', 'b'].map((id) => getLastValue(session.run, id))).toEqual([0, 1]);
+  });
+
+  it('refuses to keep a table row while its value is missing', async () => {
+    const { experiment } = createTestEngine([{ op: 'append', inputs: ['x'], outputs: ['kept'] }], {
+      elements: [{ type: 'button', bindings: ['kept'] }],
+    });
+    const { sendCommand } = await startLoopbackServer(experiment);
+    expect((await sendCommand('cmd=trigger&element=e0')).error).toContain('no value to keep');
   });
 
   it.each([

@@ -40,7 +40,7 @@ export async function runCommand(
     case 'set':
       return setParameter(session, parameters.get('buffer') ?? '', parameters.get('value') ?? '');
     case 'trigger':
-      return pressButton(session, parameters.get('element') ?? '');
+      return pressButton(session, parameters.get('element') ?? '', parameters.get('view'));
     default:
       return createRefusal(`cmd must be start, stop, clear, set or trigger, received "${command}"`);
   }
@@ -89,11 +89,23 @@ function setParameter(session: RunSession, bufferId: string, valueText: string):
   return SUCCESS;
 }
 
-function pressButton(session: RunSession, elementId: string): CommandResult {
-  const button = listElements(session.run.experiment).find(
+/** Element ids are unique only within a view. Without `viewText`, the first match counts. */
+async function pressButton(
+  session: RunSession,
+  elementId: string,
+  viewText: string | undefined,
+): Promise<CommandResult> {
+  const views = session.run.experiment.views.filter(
+    (_, index) => viewText === undefined || viewText === String(index),
+  );
+  const button = listElements({ views }).find(
     ({ type, id }) => type === 'button' && id === elementId,
   );
   if (!button) return createRefusal(`element must name a button, received "${elementId}"`);
+  await session.waitForAnalysis();
+  if (!session.canPressButton(button.bindings)) {
+    return createRefusal('There is no value to keep yet. Measure first.');
+  }
   session.pressButton(button.bindings);
   return SUCCESS;
 }

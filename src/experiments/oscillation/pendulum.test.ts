@@ -1,9 +1,9 @@
 import { getMedian } from '@/core/common/numbers';
+import { GRAVITY } from '@dev/simulation/physics';
 import { Random } from '@dev/simulation/Random';
 import { runScene } from '@dev/simulation/runScene';
-import { GRAVITY } from '@dev/simulation/scenes/oscillation/handling';
 import {
-  drawPendulumOptions,
+  createRandomPendulum,
   simulatePendulum,
 } from '@dev/simulation/scenes/oscillation/simulatePendulum';
 import { getStatus } from '@/core/display/readouts';
@@ -31,7 +31,7 @@ describe('swings of 0.25 to 1.5 m and 5° to 30° in any orientation', () => {
   beforeAll(async () => {
     const random = new Random(7);
     for (let seed = 0; seed < 31; seed++) {
-      errors.push(getRelativeError(await recordSwing({ ...drawPendulumOptions(random), seed })));
+      errors.push(getRelativeError(await recordSwing({ ...createRandomPendulum(random), seed })));
     }
   });
 

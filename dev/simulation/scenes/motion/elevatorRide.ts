@@ -1,7 +1,7 @@
 import { clamp } from '@/core/common/numbers';
 import { sampleSensor } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
-import { ACCELEROMETER, BAROMETER, getDerivative, GRAVITY } from './physics';
+import { ACCELEROMETER, BAROMETER, getDerivative, GRAVITY } from '../../physics';
 
 const RISE_METERS = 12;
 const START_SECONDS = 2;

@@ -7,7 +7,7 @@ import {
   GRAVITY,
   MAGNETOMETER,
   toPhoneAxes,
-} from './physics';
+} from '../../physics';
 
 /** In µT, as in central Europe: 49.2 µT, dipping 66° below north. */
 const EARTH_FIELD = { x: 0, y: 20, z: -45 };

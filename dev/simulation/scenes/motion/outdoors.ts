@@ -1,6 +1,6 @@
 import { sampleSensor } from '../../sampleSensor';
 import type { Scene, SignalFactory } from '../../Scene';
-import { RADIANS_PER_DEGREE } from './physics';
+import { RADIANS_PER_DEGREE } from '../../physics';
 
 const START = { latitude: 50.7786, longitude: 6.0785, altitude: 172 };
 /** Lengths of a degree at the start, from the WGS 84 tables. */

@@ -7,7 +7,7 @@ import {
   GRAVITY,
   GYROSCOPE,
   toPhoneAxes,
-} from './physics';
+} from '../../physics';
 
 const SPINNER_RADIUS_METERS = 0.12;
 const SPINNER_PERIOD_SECONDS = 14;

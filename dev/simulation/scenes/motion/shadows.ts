@@ -1,5 +1,5 @@
 import type { Scene } from '../../Scene';
-import { getSmoothStep } from './physics';
+import { getSmoothStep } from '../../physics';
 import { sampleChanges } from './sampleChanges';
 
 /** A hand arrives at these times, stays for 0.5 s, and repeats the pattern every 8 s. */

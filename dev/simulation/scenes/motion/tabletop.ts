@@ -1,6 +1,6 @@
 import { sampleSensor } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
-import { ACCELEROMETER, getSmoothStep, GRAVITY, RADIANS_PER_DEGREE, toPhoneAxes } from './physics';
+import { ACCELEROMETER, getSmoothStep, GRAVITY, toPhoneAxes, toRadians } from '../../physics';
 
 /** Returns a damped oscillation that starts at time 0, with an amplitude of about 1. */
 function getRinging(seconds: number, frequencyHz: number, decaySeconds: number): number {
@@ -35,7 +35,7 @@ export const crookedShelf: Scene = {
   experimentIds: ['inclination'],
   signals: {
     accelerometer: sampleSensor(() => {
-      const angle = 8 * RADIANS_PER_DEGREE;
+      const angle = toRadians(8);
       return { x: -GRAVITY * Math.sin(angle), y: GRAVITY * Math.cos(angle), z: 0 };
     }, ACCELEROMETER),
   },

@@ -1,8 +1,5 @@
+import { rotateVector, type Vector } from '../../physics';
 import { Random } from '../../Random';
-
-export const GRAVITY = 9.81;
-
-export type Vector = { x: number; y: number; z: number };
 
 /** When the hand lets go and catches, and how the phone is mounted. */
 export interface Handling {
@@ -46,17 +43,6 @@ export function applyHandling(
       orientation,
     );
   };
-}
-
-export function rotateVector(vector: Vector, [yaw, pitch, roll]: readonly number[]): Vector {
-  const [x1, y1] = rotateInPlane(vector.x, vector.y, yaw);
-  const [z1, x] = rotateInPlane(vector.z, x1, pitch);
-  const [y, z] = rotateInPlane(y1, z1, roll);
-  return { x, y, z };
-}
-
-function rotateInPlane(a: number, b: number, angle: number): [number, number] {
-  return [a * Math.cos(angle) - b * Math.sin(angle), a * Math.sin(angle) + b * Math.cos(angle)];
 }
 
 /** A sum of frequency-modulated waves from 0.2 to 4 Hz, with a standard deviation of 1. */

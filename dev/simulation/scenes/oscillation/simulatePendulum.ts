@@ -1,8 +1,9 @@
+import { GRAVITY, rotateVector, toRadians, type Vector } from '../../physics';
 import type { Random } from '../../Random';
 import { sampleSensor, type SensorModel } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
 import { createTrajectory } from './createTrajectory';
-import { applyHandling, GRAVITY, type Handling, rotateVector, type Vector } from './handling';
+import { applyHandling, type Handling } from './handling';
 
 export interface PendulumOptions extends Handling {
   lengthMeters: number;
@@ -51,16 +52,12 @@ export function simulatePendulum(options: PendulumOptions): Scene['signals'] {
   return { gyroscope: sampleSensor(applyHandling(getAngularVelocity, options, held), sensor) };
 }
 
-/** Draws a classroom pendulum: 0.25 to 1.5 m, 5° to 30°, with the phone in any orientation. */
-export function drawPendulumOptions(random: Random): PendulumOptions {
+/** Returns a classroom pendulum: 0.25 to 1.5 m, 5° to 30°, with the phone in any orientation. */
+export function createRandomPendulum(random: Random): PendulumOptions {
   const getRandomAngle = (): number => random.getUniform(0, 2 * Math.PI);
   return {
     lengthMeters: random.getUniform(0.25, 1.5),
     amplitudeDegrees: random.getUniform(5, 30),
     orientation: [getRandomAngle(), getRandomAngle(), getRandomAngle()],
   };
-}
-
-function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
 }

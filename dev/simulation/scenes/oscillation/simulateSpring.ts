@@ -1,7 +1,8 @@
+import { GRAVITY, type Vector } from '../../physics';
 import { sampleSensor, type SensorModel } from '../../sampleSensor';
 import type { Scene } from '../../Scene';
 import { createTrajectory } from './createTrajectory';
-import { applyHandling, GRAVITY, type Handling, type Vector } from './handling';
+import { applyHandling, type Handling } from './handling';
 
 export interface SpringOptions extends Handling {
   massKilograms: number;

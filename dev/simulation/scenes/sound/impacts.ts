@@ -1,8 +1,8 @@
+import { GRAVITY } from '../../physics';
 import { Random } from '../../Random';
 import type { Scene } from '../../Scene';
 import { recordRoom, type SoundSource } from './microphone';
 
-const GRAVITY = 9.81;
 const ATTACK_SECONDS = 0.0001;
 /** An impact is inaudible after this many decay times. */
 const AUDIBLE_DECAY_COUNT = 8;

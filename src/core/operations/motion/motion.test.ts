@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Random } from '@dev/simulation/Random';
-import { toPhoneAxes } from '@dev/simulation/scenes/motion/physics';
+import { toPhoneAxes } from '@dev/simulation/physics';
 import {
   createTestEngine,
   createTimes,

@@ -23,17 +23,32 @@ export interface Attitude {
 
 /** Expresses a vector with x east, y north and z up in the axes of a phone. */
 export function toPhoneAxes({ x, y, z }: Vector, attitude: Attitude): Vector {
-  const [right, forward] = rotateAxes(x, y, -attitude.headingDegrees);
-  const [top, normal] = rotateAxes(forward, z, attitude.pitchDegrees);
-  const [rolledRight, rolledNormal] = rotateAxes(right, normal, attitude.rollDegrees);
+  // Turning the axes by an angle turns the components by its negative.
+  const [right, forward] = rotateInPlane(x, y, toRadians(attitude.headingDegrees));
+  const [top, normal] = rotateInPlane(forward, z, -toRadians(attitude.pitchDegrees));
+  const [rolledRight, rolledNormal] = rotateInPlane(
+    right,
+    normal,
+    -toRadians(attitude.rollDegrees),
+  );
   return { x: rolledRight, y: top, z: rolledNormal };
 }
 
-/** Returns the components after the first axis has turned towards the second one. */
-function rotateAxes(first: number, second: number, degrees: number): [number, number] {
-  const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
-  const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
-  return [first * cosine + second * sine, second * cosine - first * sine];
+/** Rotates about z, y and x in turn. The angles are in radians. */
+export function rotateVector(vector: Vector, [yaw, pitch, roll]: readonly number[]): Vector {
+  const [x1, y1] = rotateInPlane(vector.x, vector.y, yaw);
+  const [z1, x] = rotateInPlane(vector.z, x1, pitch);
+  const [y, z] = rotateInPlane(y1, z1, roll);
+  return { x, y, z };
+}
+
+/** Turns the point (`a`, `b`) counterclockwise by `angle` radians. */
+function rotateInPlane(a: number, b: number, angle: number): [number, number] {
+  return [a * Math.cos(angle) - b * Math.sin(angle), a * Math.sin(angle) + b * Math.cos(angle)];
+}
+
+export function toRadians(degrees: number): number {
+  return degrees * RADIANS_PER_DEGREE;
 }
 
 /** Rises smoothly from 0 at `startSeconds` to 1 at `endSeconds`. */

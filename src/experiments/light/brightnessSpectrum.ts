@@ -1,3 +1,4 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula, type ElementSource } from '../defineExperiment';
 import {
   CLIPPING_BUFFER,
@@ -5,8 +6,6 @@ import {
   OVEREXPOSED_DETAIL,
   REGION_BUFFER,
   REGION_SLIDER,
-  STATUS_BUFFER,
-  TIME_BUFFER,
 } from './cameraParts';
 
 const ROW_GRAPH: ElementSource = {

@@ -1,5 +1,6 @@
+import { TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment } from '../defineExperiment';
-import { defineCameraInputs, TIME_BUFFER } from './cameraParts';
+import { defineCameraInputs } from './cameraParts';
 import { defineStopwatchSteps, defineStopwatchViews, STOPWATCH_BUFFERS } from './cameraStopwatch';
 
 export const brightnessStopwatch = defineExperiment({

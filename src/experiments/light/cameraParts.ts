@@ -26,9 +26,7 @@ export function defineCameraInputs(
   }));
 }
 
-export const TIME_BUFFER: BufferSource = { id: 'time', name: 'Time', unit: 's' };
 export const CLIPPING_BUFFER: BufferSource = { id: 'clipping', name: 'Overexposed fraction' };
-export const STATUS_BUFFER: BufferSource = { id: 'status', name: 'Status' };
 export const REGION_BUFFER: BufferSource = {
   id: 'regionPercent',
   name: 'Measured area',

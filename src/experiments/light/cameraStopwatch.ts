@@ -1,3 +1,4 @@
+import { STATUS_BUFFER } from '../commonBuffers';
 import {
   type BufferSource,
   type BuiltInSource,
@@ -11,7 +12,6 @@ import {
   IS_OVEREXPOSED,
   OVEREXPOSED_DETAIL,
   REGION_BUFFER,
-  STATUS_BUFFER,
 } from './cameraParts';
 
 export const STOPWATCH_BUFFERS: BufferSource[] = [

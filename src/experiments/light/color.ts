@@ -1,3 +1,4 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
 import {
   CAMERA_ELEMENTS,
@@ -6,8 +7,6 @@ import {
   IS_OVEREXPOSED,
   OVEREXPOSED_DETAIL,
   REGION_BUFFER,
-  STATUS_BUFFER,
-  TIME_BUFFER,
 } from './cameraParts';
 
 /** One name per 30° of hue, starting at 0°. */

@@ -1,5 +1,6 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { ACCELERATION_TIME_BUFFER, defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { ACCELERATION_TIME_BUFFER, defineVectorInput } from './vectorInput';
 
 const rotation = defineVectorInput('gyroscope', 'rate', { rateHz: 50, timeId: 'time' });
 const acceleration = defineVectorInput('accelerometer', 'acceleration', {
@@ -45,7 +46,7 @@ export const centripetal = defineExperiment({
     { id: 'pointCount', name: 'Points' },
     { id: 'slope', name: 'Slope', unit: 'm' },
     { id: 'slopeError', name: 'Error of the slope', unit: 'm' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     { id: 'radiusMeters', name: 'Radius', unit: 'm' },
     { id: 'radiusUncertainty', name: 'Uncertainty of the radius', unit: 'm' },
   ],

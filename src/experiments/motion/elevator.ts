@@ -1,5 +1,6 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { ACCELERATION_TIME_BUFFER, TIME_BUFFER } from './vectorInput';
+import { ACCELERATION_TIME_BUFFER } from './vectorInput';
 
 /** The gas constant of dry air divided by g, in m/K. */
 const SCALE_HEIGHT_PER_KELVIN = 29.27;
@@ -39,7 +40,7 @@ export const elevator = defineExperiment({
     { id: 'heightUncertainty', name: 'Uncertainty of the height', unit: 'm' },
     { id: 'heightRate', name: 'Vertical speed, unsmoothed', unit: 'm/s' },
     { id: 'verticalSpeed', name: 'Vertical speed', unit: 'm/s' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     ACCELERATION_TIME_BUFFER,
     { id: 'accelerationMagnitude', name: 'Acceleration with gravity', unit: 'm/s²' },
     { id: 'startTime', name: 'Time of the first acceleration', unit: 's' },

@@ -1,5 +1,5 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { TIME_BUFFER } from './vectorInput';
 
 /** In m/s². Half of g, so that a gradual release is timed at its middle. */
 const LEVEL = '4.9';
@@ -38,7 +38,7 @@ export const freeFall = defineExperiment({
     { id: 'fallSeconds', name: 'Weightless time', unit: 's' },
     { id: 'timingUncertainty', name: 'Uncertainty of the timing', unit: 's' },
     { id: 'residualAcceleration', name: 'Acceleration during the fall', unit: 'm/s²' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     { id: 'heightMeters', name: 'Height', unit: 'm' },
     { id: 'heightUncertainty', name: 'Uncertainty of the height', unit: 'm' },
     { id: 'impactSpeed', name: 'Landing speed', unit: 'm/s' },

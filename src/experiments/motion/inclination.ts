@@ -1,5 +1,6 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { defineVectorInput } from './vectorInput';
 
 // Averaging down to 10 Hz smooths the angles.
 const acceleration = defineVectorInput('accelerometer', 'acceleration', {
@@ -28,7 +29,7 @@ export const inclination = defineExperiment({
   buffers: [
     TIME_BUFFER,
     ...acceleration.buffers,
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     { id: 'slopeDegrees', name: 'Slope', unit: '°' },
     { id: 'rightDegrees', name: 'Right edge up', unit: '°' },
     { id: 'topDegrees', name: 'Top edge up', unit: '°' },

@@ -1,3 +1,4 @@
+import { STATUS_BUFFER } from '../commonBuffers';
 import {
   type BufferSource,
   type BuiltInSource,
@@ -22,7 +23,7 @@ export const LAP_STEPS: StepSource[] = [
 export const LAP_BUFFERS: BufferSource[] = [
   { id: 'eventTime', name: 'Time of event', unit: 's' },
   { id: 'eventCount', name: 'Events' },
-  { id: 'status', name: 'Status' },
+  STATUS_BUFFER,
   { id: 'intervalSeconds', name: 'Interval', unit: 's' },
   { id: 'elapsedSeconds', name: 'Running', unit: 's', maxLength: 10 },
   { id: 'meanIntervalSeconds', name: 'Mean interval', unit: 's' },

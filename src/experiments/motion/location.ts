@@ -1,6 +1,6 @@
 import { INPUT_KIND_DESCRIPTORS } from '@/core/experiment/inputKinds';
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { TIME_BUFFER } from './vectorInput';
 
 const { channels } = INPUT_KIND_DESCRIPTORS.location;
 
@@ -33,7 +33,7 @@ export const location = defineExperiment({
     { id: 'distanceMeters', name: 'Distance', unit: 'm' },
     { id: 'eastMeters', name: 'East of the start', unit: 'm' },
     { id: 'northMeters', name: 'North of the start', unit: 'm' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
   ],
   steps: [
     {

@@ -1,5 +1,5 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { TIME_BUFFER } from './vectorInput';
 
 export const magneticRuler = defineExperiment({
   id: 'magnetic-ruler',
@@ -36,7 +36,7 @@ export const magneticRuler = defineExperiment({
     { id: 'distanceMeters', name: 'Distance', unit: 'm' },
     { id: 'speed', name: 'Speed', unit: 'm/s' },
     { id: 'intervalSeconds', name: 'Interval', unit: 's' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
   ],
   steps: [
     {

@@ -1,6 +1,7 @@
+import { TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
 import { defineLapViews, LAP_BUFFERS, LAP_STEPS } from './lapStopwatch';
-import { AXES, defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { AXES, defineVectorInput } from './vectorInput';
 
 const acceleration = defineVectorInput('accelerometer', 'acceleration', {
   rateHz: 200,

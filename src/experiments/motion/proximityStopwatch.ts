@@ -1,6 +1,6 @@
+import { TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment } from '../defineExperiment';
 import { defineLapViews, LAP_BUFFERS, LAP_STEPS } from './lapStopwatch';
-import { TIME_BUFFER } from './vectorInput';
 
 export const proximityStopwatch = defineExperiment({
   id: 'proximity-stopwatch',

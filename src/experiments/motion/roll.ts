@@ -1,5 +1,6 @@
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
-import { defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { defineVectorInput } from './vectorInput';
 
 const rotation = defineVectorInput('gyroscope', 'rate', { rateHz: 50, timeId: 'time' });
 
@@ -31,7 +32,7 @@ export const roll = defineExperiment({
     TIME_BUFFER,
     ...rotation.buffers,
     { id: 'radiusCentimeters', name: 'Radius', unit: 'cm', initialValue: 5 },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     { id: 'speed', name: 'Speed', unit: 'm/s' },
     { id: 'topSpeed', name: 'Top speed', unit: 'm/s' },
     { id: 'distanceMeters', name: 'Distance', unit: 'm' },

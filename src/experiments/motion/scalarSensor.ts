@@ -1,6 +1,6 @@
 import { INPUT_KIND_DESCRIPTORS, type InputKind } from '@/core/experiment/inputKinds';
+import { TIME_BUFFER } from '../commonBuffers';
 import type { BuiltInSource, ElementSource } from '../defineExperiment';
-import { TIME_BUFFER } from './vectorInput';
 
 /**
  * Returns the input, buffers and views of a raw sensor with one channel. `readout` shows the

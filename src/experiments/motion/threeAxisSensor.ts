@@ -1,6 +1,7 @@
 import type { InputKind } from '@/core/experiment/inputKinds';
+import { TIME_BUFFER } from '../commonBuffers';
 import type { BuiltInSource, ElementSource } from '../defineExperiment';
-import { AXES, defineVectorInput, type InputSource, TIME_BUFFER } from './vectorInput';
+import { AXES, defineVectorInput, type InputSource } from './vectorInput';
 
 /**
  * Returns the input, buffers and views of a raw three-axis sensor. The buffer ids are `time` and

@@ -18,7 +18,6 @@ interface VectorInputOptions {
   timeId: string;
 }
 
-export const TIME_BUFFER: BufferSource = { id: 'time', name: 'Time', unit: 's' };
 /** For an accelerometer that is the second sensor of an experiment. */
 export const ACCELERATION_TIME_BUFFER: BufferSource = {
   id: 'accelerationTime',

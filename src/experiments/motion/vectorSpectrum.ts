@@ -1,6 +1,7 @@
 import { INPUT_KIND_DESCRIPTORS, type InputKind } from '@/core/experiment/inputKinds';
+import { STATUS_BUFFER, TIME_BUFFER } from '../commonBuffers';
 import { type BuiltInSource, defineFormula } from '../defineExperiment';
-import { AXES, defineVectorInput, TIME_BUFFER } from './vectorInput';
+import { AXES, defineVectorInput } from './vectorInput';
 
 const SAMPLE_COUNT = 512;
 /** White noise stays below about 15 dB. */
@@ -36,7 +37,7 @@ export function defineVectorSpectrum(
       TIME_BUFFER,
       ...buffers,
       { id: 'peakFrequencyHz', name: 'Peak frequency', unit: 'Hz' },
-      { id: 'status', name: 'Status' },
+      STATUS_BUFFER,
       { id: 'spectrum', name: 'Spectrum', unit },
       ...SUFFIXES.flatMap((suffix, index) => [
         { id: `spectrum${suffix}`, name: `Spectrum ${AXES[index]}`, unit },

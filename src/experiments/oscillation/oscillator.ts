@@ -1,4 +1,5 @@
 import { INPUT_KIND_DESCRIPTORS, type InputKind } from '@/core/experiment/inputKinds';
+import { TIME_BUFFER } from '../commonBuffers';
 import type { BufferSource, BuiltInSource, ElementSource, StepSource } from '../defineExperiment';
 
 const AXES = ['x', 'y', 'z'];
@@ -39,7 +40,7 @@ export function defineOscillator(options: OscillatorOptions): Oscillator {
   return {
     inputs: [{ id: 'input1', kind, rateHz: 100, outputs: { t: 'time', x, y, z } }],
     buffers: [
-      { id: 'time', name: 'Time', unit: 's' },
+      TIME_BUFFER,
       ...axisIds.map((id, index) => ({ id, name: `${quantity} ${AXES[index]}`, unit })),
       ...results,
     ],

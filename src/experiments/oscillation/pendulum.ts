@@ -1,4 +1,5 @@
 import { PERIODICITY_STATUS } from '@/core/operations/modelling/periodicity';
+import { STATUS_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
 import { defineOscillator } from './oscillator';
 import { defineTrials } from './trials';
@@ -69,7 +70,7 @@ export const pendulum = defineExperiment({
     { id: 'periodSquared', name: 'Period squared', unit: 's²' },
     { id: 'gravity', name: 'Gravitational acceleration g', unit: 'm/s²' },
     { id: 'gravityUncertainty', name: 'Uncertainty of g', unit: 'm/s²' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
     ...trials.buffers,
   ],
   steps: [

@@ -1,3 +1,4 @@
+import { STATUS_BUFFER } from '../commonBuffers';
 import { defineExperiment, defineFormula } from '../defineExperiment';
 import { ENVELOPE_LENGTH, MICROPHONE_INPUTS, SOUND_BUFFERS, THRESHOLD_ELEMENTS } from './parts';
 
@@ -40,7 +41,7 @@ export const bounce = defineExperiment({
     { id: 'keptDeviation', name: 'Scatter of the energy kept', unit: '%' },
     { id: 'ratioCount', name: 'Bounces compared' },
     { id: 'keptUncertainty', name: 'Uncertainty of the energy kept', unit: '%' },
-    { id: 'status', name: 'Status' },
+    STATUS_BUFFER,
   ],
   steps: [
     { op: 'envelope', inputs: ['sound'], outputs: ['loudness'] },

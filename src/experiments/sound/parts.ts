@@ -1,3 +1,4 @@
+import { TIME_BUFFER } from '../commonBuffers';
 import type { BufferSource, BuiltInSource, ElementSource, StepSource } from '../defineExperiment';
 import { defineFormula } from '../defineExperiment';
 
@@ -15,7 +16,7 @@ export const MICROPHONE_INPUTS: BuiltInSource['inputs'] = [
 /** Returns the buffers that `MICROPHONE_INPUTS` write. */
 export function defineSoundBuffers(maxLength: number): BufferSource[] {
   return [
-    { id: 'time', name: 'Time', unit: 's', maxLength },
+    { ...TIME_BUFFER, maxLength },
     { id: 'sound', name: 'Sound', maxLength },
   ];
 }

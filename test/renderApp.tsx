@@ -45,3 +45,22 @@ export async function renderApp(initialUrl = '/', existingPhone?: TestPhone) {
 export async function press(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
+
+/** Replaces the text of the field with this label, once it has appeared. */
+export async function enterText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function searchHome(query: string) {
+  return enterText('Search experiments and runs', query);
+}
+
+/** Returns the accessible names of the x, y and z readouts, which include their values. */
+export function getAxisReadoutLabels() {
+  return screen.getAllByLabelText(/^[xyz]: /).map((readout) => readout.props['aria-label']);
+}
+
+/** Counts saved runs and drafts. */
+export async function countRuns({ services }: TestPhone) {
+  return (await services.database.execute('SELECT id FROM runs')).length;
+}

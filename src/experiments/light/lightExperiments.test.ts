@@ -13,7 +13,7 @@ import {
 } from '@dev/simulation/scenes/light/lamps';
 import { sampleCamera } from '@dev/simulation/scenes/light/sampleCamera';
 import { measureStopwatchErrors } from '@dev/simulation/scenes/light/stopwatchErrors';
-import { getStatus, isStatusElement } from '@/core/display/readouts';
+import { getStatusText } from '@test/sceneHelpers';
 import { brightness } from './brightness';
 import { brightnessSpectrum } from './brightnessSpectrum';
 import { brightnessStopwatch } from './brightnessStopwatch';
@@ -26,9 +26,6 @@ const createWallScene = (linearColor, getWeight = () => 1) => ({
   signals: { camera: sampleCamera([{ getColor: () => linearColor, getWeight }], 'bgra') },
 });
 const GREY_WALL = createWallScene([0.3, 0.3, 0.3]);
-
-const getStatusText = ({ session: { run } }) =>
-  getStatus(run.experiment.views[0].elements.find(isStatusElement), run).text;
 
 describe('brightness', () => {
   it.each([0, 1, 2])('recovers the luminance of dimmer setting %d', async (index) => {

@@ -1,9 +1,9 @@
-import { getStatus } from '@/core/display/readouts';
 import { Engine } from '@/core/engine/Engine';
 import { getRetainedRange } from '@/core/reanalysis/reanalyzeRun';
 import { runScene } from '@dev/simulation/runScene';
 import { sampleSensor } from '@dev/simulation/sampleSensor';
 import { createTimes, finishRun, getLastValue } from '@test/engineHelpers';
+import { getStatusText } from '@test/sceneHelpers';
 import { MOTION_EXPERIMENTS } from '.';
 
 const findExperiment = (id) => MOTION_EXPERIMENTS.find((experiment) => experiment.id === id);
@@ -19,13 +19,6 @@ const createScene = (signals) => ({
     ]),
   ),
 });
-
-function getStatusText({ session: { run } }) {
-  return getStatus(
-    run.experiment.views[0].elements.find(({ type }) => type === 'info'),
-    run,
-  ).text;
-}
 
 function expectWithin(actual, expected, tolerance) {
   expect(actual).toBeGreaterThanOrEqual(expected - tolerance);

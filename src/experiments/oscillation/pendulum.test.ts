@@ -6,11 +6,10 @@ import {
   createRandomPendulum,
   simulatePendulum,
 } from '@dev/simulation/scenes/oscillation/simulatePendulum';
-import { getStatus } from '@/core/display/readouts';
+import { getStatusText } from '@test/sceneHelpers';
 import { pendulum } from './pendulum';
 
 const SWING = { lengthMeters: 0.8, amplitudeDegrees: 15, orientation: [1, 2, 3] };
-const [, STATUS_ELEMENT] = pendulum.views[0].elements;
 
 const createScene = (options) => ({ signals: simulatePendulum({ ...SWING, ...options }) });
 
@@ -24,7 +23,6 @@ function recordSwing(options, durationSeconds = 15, parameters = {}) {
 }
 
 const getRelativeError = (run) => Math.abs(run.getLastValue('gravity') / GRAVITY - 1);
-const getStatusText = (run) => getStatus(STATUS_ELEMENT, run.session.run).text;
 
 describe('swings of 0.25 to 1.5 m and 5° to 30° in any orientation', () => {
   const errors = [];

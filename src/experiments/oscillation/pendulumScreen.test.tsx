@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { simulatePendulum } from '@dev/simulation/scenes/oscillation/simulatePendulum';
-import { press, renderApp } from '@test/renderApp';
+import { enterText, press, renderApp } from '@test/renderApp';
 
 function readResult(label) {
   const readout = screen.getByLabelText(new RegExp(`^${label}: `));
@@ -10,7 +10,7 @@ function readResult(label) {
 const readGravity = () => readResult('Gravitational acceleration g');
 
 async function enterLength({ advance }, text) {
-  await fireEvent.changeText(screen.getByLabelText('Length L in m'), text);
+  await enterText('Length L in m', text);
   await advance(0.5);
 }
 

@@ -1,5 +1,6 @@
 import { getBuffer } from '@/core/buffers/RunData';
-import { getReadout, getStatus } from '@/core/display/readouts';
+import { getMedian } from '@/core/common/numbers';
+import { getReadout } from '@/core/display/readouts';
 import { Engine } from '@/core/engine/Engine';
 import { selectSamples } from '@/core/engine/SampleBatch';
 import { measureToneErrors } from '@dev/simulation/measureToneErrors';
@@ -20,6 +21,7 @@ import {
   NOTE_SECONDS,
   SUNG_FREQUENCIES_HZ,
 } from '@dev/simulation/scenes/sound/tones';
+import { getStatusText } from '@test/sceneHelpers';
 import { acousticStopwatch } from './acousticStopwatch';
 import { audioSpectrum } from './audioSpectrum';
 import { bounce } from './bounce';
@@ -36,11 +38,6 @@ const NOISE_SCENE = createRoomScene([], 0.01);
 
 const findElement = ({ session }, predicate) =>
   session.run.experiment.views[0].elements.find(predicate);
-const getStatusText = (run) =>
-  getStatus(
-    findElement(run, ({ type }) => type === 'info'),
-    run.session.run,
-  ).text;
 
 async function correctParameter({ session }, bufferId, value) {
   session.setParameter(bufferId, value);
@@ -97,8 +94,8 @@ describe('audio-spectrum', () => {
   it.each([44_100, 48_000])(
     'has a median error of at most 0.12 Hz at 2048 samples, 20 dB SNR and %d Hz',
     (sampleRateHz) => {
-      const errors = measureToneErrors(sampleRateHz).fft.sort((a, b) => a - b);
-      expect(errors[errors.length >> 1]).toBeLessThanOrEqual(0.12);
+      const errors = measureToneErrors(sampleRateHz).fft;
+      expect(getMedian(errors)).toBeLessThanOrEqual(0.12);
     },
   );
 

@@ -1,12 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { readExperimentFile } from '@/core/sharing/readExperimentFile';
 import { listExperiments } from '@/storage/experiments';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
-
-const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const searchHome = (query) => enterText('Search experiments and runs', query);
+import { createTestPhone, enterText, press, renderApp, searchHome } from '@test/renderApp';
 
 async function enterTitle(title) {
   await press('Meta', 'tab');

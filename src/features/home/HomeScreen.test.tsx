@@ -2,10 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BUILT_IN_EXPERIMENTS } from '@/experiments';
-import { press, renderApp } from '@test/renderApp';
-
-const search = async (text) =>
-  fireEvent.changeText(await screen.findByLabelText('Search experiments and runs'), text);
+import { press, renderApp, searchHome } from '@test/renderApp';
 
 it('lists the categories and the empty personal sections', async () => {
   await renderApp();
@@ -29,7 +26,7 @@ it('lists the categories and the empty personal sections', async () => {
 
 it('finds an experiment by its sensor, in any letter case', async () => {
   await renderApp();
-  await search(' GYRO string ');
+  await searchHome(' GYRO string ');
 
   expect(screen.getByText('Pendulum')).toBeOnTheScreen();
   expect(screen.queryByText('Sonar')).toBeNull();
@@ -37,14 +34,14 @@ it('finds an experiment by its sensor, in any letter case', async () => {
 
 it('says when nothing matches', async () => {
   await renderApp();
-  await search('dinosaur');
+  await searchHome('dinosaur');
 
   expect(await screen.findByText('Nothing matches “dinosaur”')).toBeOnTheScreen();
 });
 
 it('leaves no listener, timer or sensor behind after 200 experiments were opened and closed', async () => {
   const { clock, simulator, services, advance } = await renderApp();
-  await search('nothing to list');
+  await searchHome('nothing to list');
   const countResources = () => ({
     listenerCount: simulator.appState.changes.listenerCount,
     timerCount: clock.timerCount,
@@ -67,7 +64,7 @@ it('leaves no listener, timer or sensor behind after 200 experiments were opened
 
 it('leaves no socket behind after experiments were closed with remote access on', async () => {
   const { services, advance } = await renderApp();
-  await search('nothing to list');
+  await searchHome('nothing to list');
   const clients = [];
 
   for (const { id } of BUILT_IN_EXPERIMENTS.slice(0, 5)) {
@@ -86,7 +83,7 @@ it('leaves no socket behind after experiments were closed with remote access on'
 
 it('leaves no Skia image behind after a spectrogram was opened and closed', async () => {
   const { advance } = await renderApp();
-  await search('nothing to list');
+  await searchHome('nothing to list');
   const makeImage = jest.spyOn(Skia.Image, 'MakeImage');
 
   await act(async () => router.push('/experiment/audio-spectrum'));

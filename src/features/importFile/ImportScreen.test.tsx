@@ -1,19 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { strToU8 } from 'fflate';
 import { Linking } from 'react-native';
 import { ServicesContext } from '@/services/ServicesContext';
 import { listExperiments } from '@/storage/experiments';
 import { createSpectrumFile, encodeJson, zipExperiment } from '@test/experimentFiles';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
+import { createTestPhone, press, renderApp, searchHome } from '@test/renderApp';
 
 const getLinkingUrl = jest.spyOn(jest.requireMock('expo-linking'), 'getLinkingURL');
 const addEventListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
 const validZip = zipExperiment(createSpectrumFile());
-
-async function searchHome(query) {
-  await fireEvent.changeText(await screen.findByLabelText('Search experiments and runs'), query);
-}
 
 /** Launches the app with a URL from the system, which each platform reports in its own way. */
 async function launchWithUrl(url, phone) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 import { createSwingCsv } from '@test/recordingHelpers';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
+import { countRuns, createTestPhone, press, renderApp } from '@test/renderApp';
 
 /** The period of a 0.5 m pendulum for g = 9.81 m/s². */
 const PERIOD_SECONDS = 2 * Math.PI * Math.sqrt(0.5 / 9.81);
@@ -17,9 +17,6 @@ async function chooseExperiment(title) {
   await press('Choose experiment');
   await press(new RegExp(`^${title},`));
 }
-
-const countRuns = async ({ services }) =>
-  (await services.database.execute('SELECT id FROM runs')).length;
 
 it('turns an opened recording into a saved run with its result', async () => {
   const { app } = await openFile(SWING);

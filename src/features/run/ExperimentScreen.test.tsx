@@ -1,8 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
-
-const getReadoutLabels = () =>
-  screen.getAllByLabelText(/^[xyz]: /).map((readout) => readout.props['aria-label']);
+import { createTestPhone, getAxisReadoutLabels, press, renderApp } from '@test/renderApp';
 
 async function recordAcceleration(seconds) {
   const phone = await renderApp('/experiment/acceleration');
@@ -14,7 +11,7 @@ async function recordAcceleration(seconds) {
 it('acceptance check 1, pause and resume: shows three traces and frozen readouts', async () => {
   const { advance } = await recordAcceleration(5);
   await press('Pause');
-  const expected = getReadoutLabels();
+  const expected = getAxisReadoutLabels();
 
   await advance(2);
 
@@ -22,7 +19,7 @@ it('acceptance check 1, pause and resume: shows three traces and frozen readouts
     screen.getByLabelText(/graph of Acceleration x, Acceleration y, Acceleration z, from/),
   ).toBeOnTheScreen();
   expect(expected).toEqual(Array(3).fill(expect.stringMatching(/\d\.\d\d m\/s²/)));
-  expect(getReadoutLabels()).toEqual(expected);
+  expect(getAxisReadoutLabels()).toEqual(expected);
 });
 
 it('excludes the pause from the run time', async () => {
@@ -49,7 +46,7 @@ it('empties the readouts when Clear is confirmed', async () => {
   await press('Clear');
   await press('Clear run');
 
-  expect(getReadoutLabels()).toEqual(['x: no value', 'y: no value', 'z: no value']);
+  expect(getAxisReadoutLabels()).toEqual(['x: no value', 'y: no value', 'z: no value']);
 });
 
 it('keeps the screen on only while recording', async () => {

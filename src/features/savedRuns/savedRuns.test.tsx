@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeStorageServices } from '@dev/fakes/storage';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
+import {
+  countRuns,
+  createTestPhone,
+  enterText,
+  getAxisReadoutLabels,
+  press,
+  renderApp,
+} from '@test/renderApp';
 
 const DEFAULT_RUN_ROW = /^Acceleration \(raw\) 1,/;
-
-const getReadoutLabels = () =>
-  screen.getAllByLabelText(/^[xyz]: /).map((readout) => readout.props['aria-label']);
-const typeText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const countRuns = async ({ services }) =>
-  (await services.database.execute('SELECT id FROM runs')).length;
 
 async function recordRun(seconds) {
   const phone = await renderApp('/experiment/acceleration');
@@ -22,9 +22,9 @@ async function recordAndSave({ name = '', note = '' } = {}) {
   const phone = await recordRun(2.15);
   await press('Save');
   await screen.findByDisplayValue('Acceleration (raw) 1');
-  const readoutLabels = getReadoutLabels();
-  if (name) await typeText('Name', name);
-  if (note) await typeText('Note (optional)', note);
+  const readoutLabels = getAxisReadoutLabels();
+  if (name) await enterText('Name', name);
+  if (note) await enterText('Note (optional)', note);
   await press('Save run');
   await screen.findByRole('button', { name: /^Options for / });
   return { ...phone, readoutLabels };
@@ -54,13 +54,13 @@ describe('saving', () => {
     await press('Back');
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
-    expect(getReadoutLabels()).toEqual(readoutLabels);
+    expect(getAxisReadoutLabels()).toEqual(readoutLabels);
   });
 
   it('refuses a blank name', async () => {
     await recordRun(1);
     await press('Save');
-    await typeText('Name', '  ');
+    await enterText('Name', '  ');
 
     await press('Save run');
 
@@ -70,7 +70,7 @@ describe('saving', () => {
   it('asks before a typed note is discarded', async () => {
     await recordRun(1);
     await press('Save');
-    await typeText('Note (optional)', 'Third floor');
+    await enterText('Note (optional)', 'Third floor');
 
     await press('Close');
 
@@ -86,14 +86,14 @@ describe('a saved run', () => {
     await press(DEFAULT_RUN_ROW);
 
     expect(await screen.findByText('Third floor')).toBeOnTheScreen();
-    expect(getReadoutLabels()).toEqual(phone.readoutLabels);
+    expect(getAxisReadoutLabels()).toEqual(phone.readoutLabels);
   });
 
   it('has its new name in the list after Rename', async () => {
     await recordAndSave();
     await press(DEFAULT_RUN_ROW);
     await press('Rename');
-    await typeText('Name', 'Lift');
+    await enterText('Name', 'Lift');
     await press('Save changes');
     await screen.findByRole('heading', { name: 'Lift' });
 
@@ -119,7 +119,7 @@ describe('a saved run', () => {
     await press(DEFAULT_RUN_ROW);
 
     expect(await screen.findByText('Some values are damaged')).toBeOnTheScreen();
-    expect(getReadoutLabels()).toEqual(readoutLabels);
+    expect(getAxisReadoutLabels()).toEqual(readoutLabels);
   });
 
   it('explains damage instead of crashing', async () => {
@@ -236,7 +236,7 @@ describe('full storage', () => {
   it('keeps the typed name when saving fails', async () => {
     await recordOnFullPhone();
     await press('Save');
-    await typeText('Name', 'Lift');
+    await enterText('Name', 'Lift');
 
     await press('Save run');
 

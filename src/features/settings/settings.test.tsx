@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { createTestPhone, enterText, press, renderApp } from '@test/renderApp';
 
 async function relaunchApp(url, phone) {
   await screen.unmount();
@@ -8,7 +8,7 @@ async function relaunchApp(url, phone) {
 
 async function enterPort(text) {
   await press('Remote port, 8080');
-  await fireEvent.changeText(screen.getByLabelText('Port'), text);
+  await enterText('Port', text);
   await press('Save port');
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestPhone, press, renderApp } from '@test/renderApp';
+import { createTestPhone, enterText, press, renderApp } from '@test/renderApp';
 
 it('acceptance check 10 for the microphone, permission denied: offers "Open settings"', async () => {
   const phone = await createTestPhone();
@@ -47,7 +47,7 @@ it('changes the tone while it plays', async () => {
   await press('Play');
   await advance(0.3);
 
-  await fireEvent.changeText(screen.getByLabelText('Frequency in Hz'), '1000');
+  await enterText('Frequency in Hz', '1000');
 
   const { x } = simulator.audioOutput.playedPeriod;
   expect(x[1] * x.length).toBeCloseTo(0.001, 9);
@@ -63,7 +63,7 @@ it('corrects the speed of sound of a saved sonar run whose raw samples were drop
   await press(/^Sonar 1,/);
   await press('Analyse');
 
-  await fireEvent.changeText(screen.getByLabelText('Speed of sound in m/s'), '326');
+  await enterText('Speed of sound in m/s', '326');
   await advance(0.5);
 
   // The wall is at 2 m, and 2 m · 326 / 343 = 1.90 m.

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
+import { enterText, press, renderApp } from '@test/renderApp';
 
 async function enterTimedRun(delayText, durationText) {
   const phone = await renderApp('/experiment/acceleration');
   await press('Timer');
-  await fireEvent.changeText(screen.getByLabelText('Start delay (s)'), delayText);
-  await fireEvent.changeText(screen.getByLabelText('Duration (s)'), durationText);
+  await enterText('Start delay (s)', delayText);
+  await enterText('Duration (s)', durationText);
   return phone;
 }
 

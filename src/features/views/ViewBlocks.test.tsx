@@ -5,7 +5,7 @@ import * as readouts from '@/core/display/readouts';
 import { EngineController } from '@/core/session/EngineController';
 import { ServicesContext } from '@/services/ServicesContext';
 import { createTestEngine, feedValues, getLastValue, getValues } from '@test/engineHelpers';
-import { createTestPhone, press } from '@test/renderApp';
+import { createTestPhone, enterText, press } from '@test/renderApp';
 import { ViewTabs } from './ViewTabs';
 
 const METRICS = {
@@ -56,7 +56,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it('applies a typed slider value with a decimal comma', async () => {
   const { engine } = await renderElements([SLIDER]);
-  await fireEvent.changeText(screen.getByLabelText('Length in m'), '0,412');
+  await enterText('Length in m', '0,412');
 
   expect(getLastValue(engine, 'control')).toBe(0.412);
 });

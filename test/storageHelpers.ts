@@ -1,3 +1,4 @@
+import { Engine } from '@/core/engine/Engine';
 import { RunSession } from '@/core/session/RunSession';
 import { migrateDatabase } from '@/storage/migrations';
 import { DraftKeeper } from '@/storage/runs/DraftKeeper';
@@ -6,7 +7,7 @@ import { SerialDatabase } from '@/storage/SerialDatabase';
 import { ManualClock } from '@dev/fakes/ManualClock';
 import { createFakeStorageServices } from '@dev/fakes/storage';
 import { Simulator } from '@dev/simulation/Simulator';
-import { parseExperiment } from './engineHelpers';
+import { createTimes, parseExperiment } from './engineHelpers';
 
 export const RUN_DETAILS = { name: 'Trial', note: '', startedAt: new Date('2027-01-11T09:30:00Z') };
 
@@ -113,4 +114,23 @@ export async function readAfterRestart(connection, kind) {
   const storedRuns = await Promise.all(summaries.map(({ id }) => store.openRun(id)));
   copy.sqlite.close();
   return storedRuns;
+}
+
+const MIXED_RATE_HZ = 1000;
+
+export function appendMixedSamples(engine, count) {
+  const times = createTimes(count, MIXED_RATE_HZ, engine.durationSeconds);
+  const channels = { x: times.map((time) => Math.sin(40 * time)) };
+  engine.appendSamples('motion', { times, channels });
+  engine.appendSamples('rotation', { times, channels });
+  engine.analyze();
+}
+
+export function createRecordedEngine(sampleCount = 2500, options?) {
+  const engine = new Engine(createMixedExperiment(options));
+  appendMixedSamples(engine, sampleCount);
+  engine.pressButton(['kept']);
+  engine.endSegment();
+  engine.analyze();
+  return engine;
 }

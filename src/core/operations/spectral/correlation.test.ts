@@ -6,6 +6,7 @@ import {
   finishRun,
   getValues,
 } from '@test/engineHelpers';
+import { closeToAll } from '@test/stepHelpers';
 
 const sampleArbitrary = fc.integer({ min: -99, max: 99 });
 const pairsArbitrary = fc.array(fc.tuple(sampleArbitrary, sampleArbitrary), {
@@ -26,7 +27,6 @@ function runCorrelation(op, inputs, params = {}) {
 
 const createInput = (values, rateHz = 1) => ({ times: createTimes(values.length, rateHz), values });
 const sumProducts = (a, b, lag) => a.reduce((sum, value, i) => sum + value * (b[i + lag] ?? 0), 0);
-const closeToAll = (values) => values.map((value) => expect.closeTo(value, 6));
 
 function createPulse(centerSeconds, rateHz, carrierHz = 0) {
   const values = createTimes(4 * rateHz, rateHz).map((time) => {

@@ -34,7 +34,7 @@ export interface ReplayOptions {
 }
 
 export function parseArguments(args: readonly string[]): ReplayOptions | 'list' {
-  const { values, positionals } = tokenize(args);
+  const { values, positionals } = tokenizeArguments(args);
   if (values.list) return 'list';
   const [experimentReference, ...recordingPaths] = positionals;
   if (recordingPaths.length === 0) throw new CommandError(USAGE);
@@ -51,7 +51,7 @@ export function parseArguments(args: readonly string[]): ReplayOptions | 'list' 
   };
 }
 
-function tokenize(
+function tokenizeArguments(
   args: readonly string[],
 ): ReturnType<typeof parseArgs<{ options: typeof OPTIONS; allowPositionals: true }>> {
   // parseArgs takes the negative start of "--range -1:5" for an option.

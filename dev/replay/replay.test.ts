@@ -17,7 +17,7 @@ function createFile(name, contents) {
   return join(directory, name);
 }
 
-async function replay(...args) {
+async function runCommand(...args) {
   const result = { stdout: '', stderr: '' };
   const exitStatus = await runReplay(args, {
     log: (line) => (result.stdout += line),
@@ -26,7 +26,7 @@ async function replay(...args) {
   return { ...result, exitStatus };
 }
 
-const replayToJson = async (...args) => JSON.parse((await replay(...args)).stdout);
+const replayToJson = async (...args) => JSON.parse((await runCommand(...args)).stdout);
 
 const recordingPath = createFile('turn.csv', 'time,wx,wy\n-0.5,1,0\n0.5,2,0\n1.5,3,0\n2.5,4,0');
 const experimentJson = JSON.stringify({
@@ -79,7 +79,7 @@ it("includes both limits of a range in the file's own times", async () => {
 
 it('exports every row', async () => {
   const exportPath = join(directory, 'out.tsv');
-  await replay('gyroscope', recordingPath, '--export', exportPath);
+  await runCommand('gyroscope', recordingPath, '--export', exportPath);
   const rows = readFileSync(exportPath, 'utf8').trim().split('\r\n').slice(1);
   expect(rows.map((row) => row.split('\t')[1])).toEqual(['1', '2', '3', '4']);
 });
@@ -95,7 +95,7 @@ it.each([
   [['gyroscope', recordingPath, '--export', 'out.pdf'], '--export must end in'],
 ])('exits with status 1 and a message on stderr (%#)', async (args, message) => {
   const expected = { exitStatus: 1, stdout: '', stderr: expect.stringContaining(message) };
-  expect(await replay(...args)).toEqual(expected);
+  expect(await runCommand(...args)).toEqual(expected);
 });
 
 describe('a served session', () => {

@@ -29,7 +29,7 @@ export function checkDraft(draft: Draft): DraftCheck {
     message: rewordIssue(draft, issue),
   }));
   for (const element of listElements(draft)) {
-    const message = findElementMistake(draft, element);
+    const message = findElementError(draft, element);
     if (message) issues.push({ part: { type: 'element', id: element.id }, message });
   }
   if (listElements(draft).length === 0) {
@@ -57,8 +57,8 @@ export function findPart(draft: Draft, path: ValidationIssue['path']): DraftPart
   return { type: 'element', id: draft.views[index].elements[elementIndex].id };
 }
 
-/** Finds what a file may contain, but is a slip when it is entered in the editor. */
-function findElementMistake(draft: Draft, element: ViewElement): string | null {
+/** Finds settings that are valid in a file, but are input errors in the editor. */
+function findElementError(draft: Draft, element: ViewElement): string | null {
   const { type, label, options, min, max, bindings } = element;
   if (type === 'info' && label.trim() === '' && options.length === 0) {
     return 'Write the text to show.';

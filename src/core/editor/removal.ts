@@ -9,7 +9,7 @@ import { renameVariables } from './formulaText';
 import { mapElements } from './viewEdits';
 
 export interface Removal {
-  /** The draft without the removed things, and without any reference to their buffers. */
+  /** The draft without the removed parts, and without any reference to their buffers. */
   draft: Draft;
   /** Names of the remaining parts that used one of the removed buffers. */
   dependentNames: string[];
@@ -60,7 +60,9 @@ export function removeBuffers(draft: Draft, bufferIds: readonly string[]): Remov
     steps: draft.steps.map((step) => unlinkStep(step, removedNames)),
   };
   return {
-    draft: mapElements(unlinked, (elements) => elements.map((e) => unlinkElement(e, isRemoved))),
+    draft: mapElements(unlinked, (elements) =>
+      elements.map((element) => unlinkElement(element, isRemoved)),
+    ),
     dependentNames: findDependents(draft, bufferIds).map((part) => describePart(draft, part)),
   };
 }

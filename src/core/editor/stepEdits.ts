@@ -74,7 +74,7 @@ export function updateStep(draft: Draft, stepId: string, changes: Partial<StepDe
   return changed;
 }
 
-export function setParameter(draft: Draft, stepId: string, key: string, value: unknown): Draft {
+export function setStepParameter(draft: Draft, stepId: string, key: string, value: unknown): Draft {
   return updateStep(draft, stepId, { params: { ...getStep(draft, stepId).params, [key]: value } });
 }
 

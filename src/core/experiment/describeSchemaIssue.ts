@@ -23,14 +23,14 @@ export function describeSchemaIssue(issue: z.core.$ZodIssue): ValidationIssue {
   const path = issue.path.map((key) => (typeof key === 'number' ? key : String(key)));
   const { owner, fieldPath } = splitPath(path);
   const [field, ...entryPath] = fieldPath;
-  if (field === undefined) return { path, message: `${owner} ${describeProblem(issue)}.` };
+  if (field === undefined) return { path, message: `${owner} ${describeRequirement(issue)}.` };
 
   const isBlank = typeof issue.input === 'string' && issue.input.trim() === '';
   const isMissing = issue.input == null || (isBlank && issue.code === 'too_small');
   if (isMissing && entryPath.length === 0) return { path, message: `${owner} has no ${field}.` };
   const entry = entryPath.map((key) => (typeof key === 'number' ? `entry ${key + 1}` : `"${key}"`));
   const subject = [...entry.reverse(), `"${field}"`].join(' of ');
-  return { path, message: `${owner}: ${subject} ${describeProblem(issue)}.` };
+  return { path, message: `${owner}: ${subject} ${describeRequirement(issue)}.` };
 }
 
 /** Splits `path` into the name of the innermost numbered item and the path within that item. */
@@ -45,7 +45,7 @@ function splitPath(path: Path): { owner: string; fieldPath: Path } {
   return { owner: `${itemName} ${index + 1}`, fieldPath: path.slice(2) };
 }
 
-function describeProblem(issue: z.core.$ZodIssue): string {
+function describeRequirement(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'invalid_type':
       return `must be ${TYPE_NAMES.get(issue.expected) ?? 'a set of fields in { }'}`;

@@ -10,10 +10,14 @@ import { exportRun } from './exportRun';
 import { createTable } from './table';
 import { WorkbookSizeError, writeWorkbook } from './workbook';
 
-const graph = (...bindings) => ({ id: bindings.join(), type: 'graph', bindings });
+const createGraph = (...bindings) => ({ id: bindings.join(), type: 'graph', bindings });
 
 /** `time` and `x` share a clock, `pressure` has its own, and `length` is a parameter. */
-function createRun({ x = {}, views = [[graph('time', 'x')]], titles = ['Motion', 'Air'] } = {}) {
+function createRun({
+  x = {},
+  views = [[createGraph('time', 'x')]],
+  titles = ['Motion', 'Air'],
+} = {}) {
   return new Engine(
     parseExperiment({
       inputs: [
@@ -31,7 +35,7 @@ function createRun({ x = {}, views = [[graph('time', 'x')]], titles = ['Motion',
   );
 }
 
-function record(values, options) {
+function recordValues(values, options) {
   const run = createRun(options);
   run.appendSamples('motion', { times: createTimes(values.length, 2), channels: { x: values } });
   return run;
@@ -48,11 +52,11 @@ const doubles = fc.array(fc.double({ noNaN: true, noDefaultInfinity: true }), { 
 
 describe('CSV and TSV', () => {
   it('writes exactly the selected buffers, with the time first and units in the headers', () => {
-    expect(exportLines(record([1.5, -2]))).toEqual(['Time (s),x (m/s²)', '0.5,1.5', '1,-2']);
+    expect(exportLines(recordValues([1.5, -2]))).toEqual(['Time (s),x (m/s²)', '0.5,1.5', '1,-2']);
   });
 
   it('starts with a UTF-8 byte order mark', () => {
-    expect([...exportBytes(record([1])).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+    expect([...exportBytes(recordValues([1])).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   });
 
   it.each([
@@ -60,28 +64,28 @@ describe('CSV and TSV', () => {
     ['tsv', '.', '0.5\t1.5'],
     ['tsv', ',', '0,5\t1,5'],
   ])('writes %s with the decimal separator "%s"', (format, decimalSeparator, expected) => {
-    expect(exportLines(record([1.5]), { format, decimalSeparator })[1]).toBe(expected);
+    expect(exportLines(recordValues([1.5]), { format, decimalSeparator })[1]).toBe(expected);
   });
 
   it('keeps every bit of every value', async () => {
     await fc.assert(
       fc.property(doubles, (values) => {
-        const actual = exportLines(record(values), { bufferIds: ['x'] }).slice(1);
+        const actual = exportLines(recordValues(values), { bufferIds: ['x'] }).slice(1);
         expect(actual.map(Number)).toEqual(values.map((value) => value + 0));
       }),
     );
   });
 
   it('leaves the cell of a NaN empty', () => {
-    expect(exportLines(record([NaN]))[1]).toBe('0.5,');
+    expect(exportLines(recordValues([NaN]))[1]).toBe('0.5,');
   });
 
   it('writes no blank line for a NaN in a single column', () => {
-    expect(exportLines(record([NaN, 1]), { bufferIds: ['x'] }).slice(1)).toEqual(['""', '1']);
+    expect(exportLines(recordValues([NaN, 1]), { bufferIds: ['x'] }).slice(1)).toEqual(['""', '1']);
   });
 
   it('groups columns by clock, puts parameters last and pads shorter columns', () => {
-    const run = record([1, 2]);
+    const run = recordValues([1, 2]);
     run.appendSamples('air', { times: [0.1], channels: { value: [1013] } });
 
     expect(exportLines(run, { bufferIds: undefined })).toEqual([
@@ -92,7 +96,7 @@ describe('CSV and TSV', () => {
   });
 
   it('keeps the values of a rolling buffer beside their times', () => {
-    const run = record([1, 2, 3], { x: { maxLength: 1 } });
+    const run = recordValues([1, 2, 3], { x: { maxLength: 1 } });
 
     expect(exportLines(run).slice(1)).toEqual(['0.5,', '1,', '1.5,3']);
   });
@@ -106,13 +110,13 @@ describe('CSV and TSV', () => {
     ['a\tb\nc', 'a b c'],
     ['温度', '温度'],
   ])('keeps the name %j as text in one field', (name, expected) => {
-    const [header] = exportLines(record([1], { x: { name, unit: '' } }));
+    const [header] = exportLines(recordValues([1], { x: { name, unit: '' } }));
 
     expect(Papa.parse(header, { delimiter: ',' }).data).toEqual([['Time (s)', expected]]);
   });
 
   it('rejects an unknown buffer id', () => {
-    expect(() => exportChunks(record([1]), { bufferIds: ['y'] })).toThrow('received "y"');
+    expect(() => exportChunks(recordValues([1]), { bufferIds: ['y'] })).toThrow('received "y"');
   });
 });
 
@@ -131,7 +135,9 @@ describe.each([
     readSheets(exportBytes(run, { format: 'xlsx', ...options }));
 
   it("gives each view a sheet with the view's selected buffers as numbers", async () => {
-    const run = record([1.5, NaN], { views: [[graph('time', 'x')], [graph('pressure')]] });
+    const run = recordValues([1.5, NaN], {
+      views: [[createGraph('time', 'x')], [createGraph('pressure')]],
+    });
     run.appendSamples('air', { times: [0.1], channels: { value: [1013] } });
 
     expect(await exportSheets(run, { bufferIds: ['time', 'x', 'pressure'] })).toEqual([
@@ -148,32 +154,34 @@ describe.each([
   });
 
   it('keeps the position of a row without any value', async () => {
-    const [{ data }] = await exportSheets(record([NaN, 2]), { bufferIds: ['x'] });
+    const [{ data }] = await exportSheets(recordValues([NaN, 2]), { bufferIds: ['x'] });
 
     expect(data).toEqual([['x (m/s²)'], [null], [2]]);
   });
 
   it('adds a sheet for selected buffers that no view shows', async () => {
-    const sheets = await exportSheets(record([1]), { bufferIds: ['x', 'length'] });
+    const sheets = await exportSheets(recordValues([1]), { bufferIds: ['x', 'length'] });
 
     expect(sheets[1]).toEqual({ sheet: 'Other data', data: [['Length (m)'], [0.5]] });
   });
 
   it('keeps the sheet of a view without selected buffers', async () => {
-    const sheets = await exportSheets(record([1], { views: [[], [graph('time', 'x')]] }));
+    const sheets = await exportSheets(
+      recordValues([1], { views: [[], [createGraph('time', 'x')]] }),
+    );
 
     expect(sheets[0]).toEqual({ sheet: 'Motion', data: [] });
   });
 
   it('includes the time of a graph that binds only its values', async () => {
-    const [{ data }] = await exportSheets(record([1], { views: [[graph('x')]] }));
+    const [{ data }] = await exportSheets(recordValues([1], { views: [[createGraph('x')]] }));
 
     expect(data[0]).toEqual(['Time (s)', 'x (m/s²)']);
   });
 
   it.each(['=1+1', '"x";y', '<a>&b', '温度'])('keeps the name %j as text', async (name) => {
     const [{ sheet, data }] = await exportSheets(
-      record([1], { x: { name, unit: '' }, titles: [name] }),
+      recordValues([1], { x: { name, unit: '' }, titles: [name] }),
     );
 
     expect([sheet, data[0][1]]).toEqual([name, name]);
@@ -182,7 +190,7 @@ describe.each([
   it('keeps every value of a workbook that is too large for compression', async () => {
     const values = createTimes(16_000, 7);
 
-    const [{ data }] = await exportSheets(record(values));
+    const [{ data }] = await exportSheets(recordValues(values));
 
     expect(data.slice(1).map((row) => row[1])).toEqual(values);
   });
@@ -207,7 +215,7 @@ describe.each([
 
 it('stores the CRC-32 of a worksheet that was written in several chunks', () => {
   const path = 'xl/worksheets/sheet1.xml';
-  const bytes = exportBytes(record(createTimes(3000, 7)), { format: 'xlsx' });
+  const bytes = exportBytes(recordValues(createTimes(3000, 7)), { format: 'xlsx' });
 
   // In a central directory record, the checksum starts 30 bytes before the path.
   const actual = bytes.readUInt32LE(bytes.lastIndexOf(path) - 30);
@@ -218,7 +226,9 @@ it('stores the CRC-32 of a worksheet that was written in several chunks', () => 
 it('keeps every bit of every value in a workbook', async () => {
   await fc.assert(
     fc.property(doubles, (values) => {
-      const { Sheets } = read(exportBytes(record(values), { format: 'xlsx' }), { cellText: false });
+      const { Sheets } = read(exportBytes(recordValues(values), { format: 'xlsx' }), {
+        cellText: false,
+      });
       const actual = values.map((_, index) => Sheets.Motion[`B${index + 2}`].v);
       expect(actual).toEqual(values.map((value) => value + 0));
     }),
@@ -235,7 +245,7 @@ it('refuses a workbook that would exceed the zip size limit before writing a byt
 describe.each(['csv', 'xlsx'])('streaming %s', (format) => {
   it('exports the values at the time of the call', () => {
     jest.useFakeTimers();
-    const run = record([1, 2]);
+    const run = recordValues([1, 2]);
     const expected = exportBytes(run, { format });
 
     const chunks = exportChunks(run, { format });
@@ -247,7 +257,7 @@ describe.each(['csv', 'xlsx'])('streaming %s', (format) => {
   });
 
   it('yields chunks below 1 MB however long the run is', () => {
-    const chunks = [...exportChunks(record(createTimes(100_000, 7)), { format })];
+    const chunks = [...exportChunks(recordValues(createTimes(100_000, 7)), { format })];
 
     expect(Math.max(...chunks.map((chunk) => chunk.length))).toBeLessThan(1e6);
   });
@@ -255,7 +265,10 @@ describe.each(['csv', 'xlsx'])('streaming %s', (format) => {
   it('reports progress that rises to 1', () => {
     const fractions = [];
 
-    exportBytes(record(createTimes(40_000, 7)), { format, onProgress: (f) => fractions.push(f) });
+    exportBytes(recordValues(createTimes(40_000, 7)), {
+      format,
+      onProgress: (f) => fractions.push(f),
+    });
 
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
     expect(new Set(fractions).size).toBeGreaterThan(3);

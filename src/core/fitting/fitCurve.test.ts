@@ -31,12 +31,12 @@ function createPoints(modelId, parameters, { count = 50, span = 8, noise = 0, se
   return [x, x.map((value) => CURVES[modelId](value, parameters) + random.getGaussian(noise))];
 }
 
-const fit = (modelId, x, y) =>
+const fitModel = (modelId, x, y) =>
   runToCompletion(fitCurve(getFitModel(modelId), Float64Array.from(x), Float64Array.from(y)));
 const getParameterValues = (result) => result.parameters.map(({ value }) => value);
 
 it.each(CASES)('recovers the parameters of an exact %s', (modelId, expected) => {
-  const actual = getParameterValues(fit(modelId, ...createPoints(modelId, expected)));
+  const actual = getParameterValues(fitModel(modelId, ...createPoints(modelId, expected)));
 
   expect(actual).toEqual(expected.map((value) => expect.closeTo(value, 7)));
 });
@@ -44,7 +44,7 @@ it.each(CASES)('recovers the parameters of an exact %s', (modelId, expected) => 
 it.each(CASES)('contains the true %s within ±1σ in 60 to 76 percent of trials', (id, truth) => {
   const trialCount = 400;
   const results = Array.from({ length: trialCount }, (_, seed) =>
-    fit(id, ...createPoints(id, truth, { noise: 0.03, seed })),
+    fitModel(id, ...createPoints(id, truth, { noise: 0.03, seed })),
   );
 
   truth.forEach((expected, index) => {
@@ -57,14 +57,20 @@ it.each(CASES)('contains the true %s within ±1σ in 60 to 76 percent of trials'
 });
 
 it('finds the period of a damped sine at any scale, phase and damping', async () => {
-  const between = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
+  const createDecimalArbitrary = (min, max) =>
+    fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
   const property = fc.property(
-    fc.tuple(between(1.5, 80), between(-6, 6), between(0, 4), between(-3, 3)),
+    fc.tuple(
+      createDecimalArbitrary(1.5, 80),
+      createDecimalArbitrary(-6, 6),
+      createDecimalArbitrary(0, 4),
+      createDecimalArbitrary(-3, 3),
+    ),
     ([cycleCount, logAmplitude, decay, phase]) => {
       const [period, amplitude] = [8 / cycleCount, 10 ** logAmplitude];
       const parameters = [period, amplitude, decay / 8, phase, 5 * amplitude];
       const points = createPoints('dampedSine', parameters, { count: 700, noise: amplitude / 20 });
-      const { value, standardError } = fit('dampedSine', ...points).parameters[0];
+      const { value, standardError } = fitModel('dampedSine', ...points).parameters[0];
       expect(Math.abs(value - period)).toBeLessThan(5 * standardError);
     },
   );
@@ -74,7 +80,7 @@ it('finds the period of a damped sine at any scale, phase and damping', async ()
 it.each([-40, -5, -0.5, 0.5, 5, 15])('finds an exponential of %d e-foldings', (foldings) => {
   const points = createPoints('exponential', [-3, foldings / 8, 100], { count: 300, noise: 0.002 });
 
-  const { value, standardError } = fit('exponential', ...points).parameters[1];
+  const { value, standardError } = fitModel('exponential', ...points).parameters[1];
 
   expect(Math.abs(value - foldings / 8)).toBeLessThan(4 * standardError);
 });
@@ -96,11 +102,11 @@ it('keeps the curvature of a short parabola an hour into a run', () => {
   const x = Array.from({ length: 50 }, (_, i) => 3600 + i / 100);
   const y = x.map((time) => -4.9 * (time - 3600.2) ** 2);
 
-  expect(fit('parabola', x, y).parameters[0].value).toBeCloseTo(-4.9, 5);
+  expect(fitModel('parabola', x, y).parameters[0].value).toBeCloseTo(-4.9, 5);
 });
 
 it('matches the closed form of a line through three points', () => {
-  const [slope] = fit('line', [0, 1, 2], [0, 2, 1]).parameters;
+  const [slope] = fitModel('line', [0, 1, 2], [0, 2, 1]).parameters;
 
   expect(slope).toEqual({
     value: expect.closeTo(0.5),
@@ -109,7 +115,7 @@ it('matches the closed form of a line through three points', () => {
 });
 
 it('skips NaN and keeps the residuals aligned with the input', () => {
-  const { residuals } = fit('line', [0, NaN, 1, 5, 2], [0, 7, 2, NaN, 1]);
+  const { residuals } = fitModel('line', [0, NaN, 1, 5, 2], [0, 7, 2, NaN, 1]);
 
   expect([...residuals]).toEqual([-0.5, NaN, 1, NaN, -0.5].map((r) => r && expect.closeTo(r)));
 });
@@ -118,7 +124,7 @@ it.each(['exponential', 'dampedSine'])('reports that %s does not converge on noi
   const statuses = Array.from(
     { length: 20 },
     (_, seed) =>
-      fit(modelId, ...createPoints('line', [0, 3], { count: 200, noise: 1, seed })).status,
+      fitModel(modelId, ...createPoints('line', [0, 3], { count: 200, noise: 1, seed })).status,
   );
 
   expect(statuses).toEqual(Array(20).fill('notConverged'));
@@ -129,7 +135,7 @@ it('gives a status instead of throwing for any ten points of noise', () => {
   const statuses = Array.from({ length: 100 }, () => {
     const x = Array.from({ length: 10 }, (_, i) => i + random.getUniform(0.1, 0.5));
     const y = x.map(() => random.getGaussian());
-    return fit('powerLaw', x, y).status;
+    return fitModel('powerLaw', x, y).status;
   });
 
   expect(statuses).toContain('notConverged');
@@ -142,7 +148,7 @@ it.each([
   ['notConverged', 'dampedSine', [1, 2, 3, 4, 5, 6], [1, 1, 1, 1, 1, 1]],
   ['needsPositiveX', 'powerLaw', [-1, 1, 2], [1, 1, 4]],
 ])('reports %s for %s on x = %j', (expected, modelId, x, y) => {
-  expect(fit(modelId, x, y).status).toBe(expected);
+  expect(fitModel(modelId, x, y).status).toBe(expected);
 });
 
 it.each([

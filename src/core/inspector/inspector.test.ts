@@ -18,13 +18,22 @@ function createTrace(times, values) {
 }
 
 describe('viewport', () => {
-  const zoom = (shown, factor, focus) => ({ type: 'zoom', axis: 'x', shown, factor, focus });
+  const createZoomAction = (shown, factor, focus) => ({
+    type: 'zoom',
+    axis: 'x',
+    shown,
+    factor,
+    focus,
+  });
 
   it('keeps the focus point fixed while zooming', async () => {
     const unit = fc.double({ min: 0, max: 1, noNaN: true });
     await fc.assert(
       fc.property(fc.double({ min: 0.1, max: 10, noNaN: true }), unit, (factor, focus) => {
-        const [min, max] = reduceViewport(INITIAL_VIEWPORT, zoom(SHOWN, factor, focus)).xDomain;
+        const [min, max] = reduceViewport(
+          INITIAL_VIEWPORT,
+          createZoomAction(SHOWN, factor, focus),
+        ).xDomain;
         expect(min + focus * (max - min)).toBeCloseTo(10 * focus, 9);
       }),
     );
@@ -33,7 +42,7 @@ describe('viewport', () => {
   it('zooms a logarithmic axis by decades', () => {
     const actual = reduceViewport(
       INITIAL_VIEWPORT,
-      zoom({ domain: [1, 1e4], isLog: true }, 2, 0.5),
+      createZoomAction({ domain: [1, 1e4], isLog: true }, 2, 0.5),
     );
 
     expect(actual.xDomain).toEqual([expect.closeTo(10), expect.closeTo(1000)]);
@@ -41,7 +50,9 @@ describe('viewport', () => {
 
   it('keeps the domain finite and non-empty after any gestures', async () => {
     const action = fc.oneof(
-      fc.tuple(fc.double(), fc.double()).map(([factor, focus]) => zoom(SHOWN, factor, focus)),
+      fc
+        .tuple(fc.double(), fc.double())
+        .map(([factor, focus]) => createZoomAction(SHOWN, factor, focus)),
       fc.double().map((fraction) => ({ type: 'pan', axis: 'x', shown: SHOWN, fraction })),
     );
     await fc.assert(

@@ -60,9 +60,9 @@ export function drawCompass(headingDegrees: number): Drawing {
 
 /** `northDegrees` is the direction of north in the drawing. */
 function drawRose(northDegrees: number): Shape[] {
-  const rotate = (bearing: number): number => bearing + northDegrees;
+  const rotateBearing = (bearing: number): number => bearing + northDegrees;
   const createBearingLabel = (bearing: number): Shape => {
-    const point = getPolarPoint(CENTER, 86, rotate(bearing));
+    const point = getPolarPoint(CENTER, 86, rotateBearing(bearing));
     if (bearing % 90 !== 0) return createLabel(String(bearing), point, { fontSize: 11 });
     const color = bearing === 0 ? 'danger' : 'text';
     return createLabel(CARDINAL_LETTERS[bearing / 90], point, {
@@ -74,13 +74,13 @@ function drawRose(northDegrees: number): Shape[] {
   return [
     {
       type: 'path',
-      data: traceTicks(CENTER, 108, 114, MINOR_BEARINGS.map(rotate)),
+      data: traceTicks(CENTER, 108, 114, MINOR_BEARINGS.map(rotateBearing)),
       stroke: 'secondaryText',
       opacity: 0.6,
     },
     {
       type: 'path',
-      data: traceTicks(CENTER, 103, 114, MAJOR_BEARINGS.map(rotate)),
+      data: traceTicks(CENTER, 103, 114, MAJOR_BEARINGS.map(rotateBearing)),
       stroke: 'text',
       strokeWidth: 1.75,
     },

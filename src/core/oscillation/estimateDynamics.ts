@@ -17,11 +17,11 @@ export function estimateDynamics(
   periodSeconds: number,
 ): Dynamics {
   const prior = { periodSeconds, logAmplitudeStep: 0, scatter: MAX_SCATTER };
-  const track = (direction: 1 | -1): Extremum[] =>
+  const trackExtrema = (direction: 1 | -1): Extremum[] =>
     new ExtremumTracker(start, prior, direction).advance(samples, {
       maxStepCount: STEPS_PER_DIRECTION,
     });
-  const extrema = [...track(-1).reverse(), start, ...track(1)];
+  const extrema = [...trackExtrema(-1).reverse(), start, ...trackExtrema(1)];
   const steps = extrema.slice(1).map(({ index, time, amplitude }, i) => ({
     seconds: (time - extrema[i].time) / (index - extrema[i].index),
     logAmplitude: Math.log(amplitude / extrema[i].amplitude) / (index - extrema[i].index),

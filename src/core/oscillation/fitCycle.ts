@@ -81,12 +81,14 @@ export function fitCycle(
   const cosine = combineVectors(cosineMoment, ss / determinant, sineMoment, -cs / determinant);
   const sine = combineVectors(sineMoment, cc / determinant, cosineMoment, -cs / determinant);
 
-  const project = (vector: Vector): number => computeDotProduct(vector, axis);
-  const explained = project(cosine) * project(cosineMoment) + project(sine) * project(sineMoment);
+  const projectOnAxis = (vector: Vector): number => computeDotProduct(vector, axis);
+  const explained =
+    projectOnAxis(cosine) * projectOnAxis(cosineMoment) +
+    projectOnAxis(sine) * projectOnAxis(sineMoment);
   return {
     cosine,
     sine,
-    residualVariance: max(0, (sumPP - explained) / sum1 - project(mean) ** 2),
+    residualVariance: max(0, (sumPP - explained) / sum1 - projectOnAxis(mean) ** 2),
     totalVariance: sumOfSquares / sum1 - computeDotProduct(mean, mean),
   };
 }

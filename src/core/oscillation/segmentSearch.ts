@@ -24,7 +24,7 @@ const MAX_SEGMENT_COUNT = 4;
 const DETECTION_INTERVAL = 3;
 /** Above this a segment is not reported. */
 const MAX_RELATIVE_UNCERTAINTY = 0.03;
-/** A segment that ends above this was chance, typically the motion of a hand. */
+/** A segment that ends above this is spurious, typically the motion of a hand. */
 const MAX_FINAL_RELATIVE_UNCERTAINTY = 0.008;
 
 /** Analyses each window on its own. */

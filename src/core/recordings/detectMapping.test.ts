@@ -167,7 +167,7 @@ it('does not take a spectrum for the sensor whose unit it has', () => {
 });
 
 describe('corrections', () => {
-  function correct(text, columnIndex, getRole) {
+  function correctColumn(text, columnIndex, getRole) {
     const { recording, mapping } = importFile(text);
     const [table] = recording.tables;
     const reference = { table, column: table.columns[columnIndex] };
@@ -176,7 +176,7 @@ describe('corrections', () => {
   }
 
   it('applies the sensor and unit of one axis to the others', () => {
-    const actual = correct('time,x,y\n0,1,2', 1, (mapping, reference) => ({
+    const actual = correctColumn('time,x,y\n0,1,2', 1, (mapping, reference) => ({
       ...createRole(mapping, reference, 'accelerometer'),
       unit: 'g',
     }));
@@ -184,7 +184,7 @@ describe('corrections', () => {
   });
 
   it('swaps two axes', () => {
-    const actual = correct('time,wx,wy\n0,1,2', 1, (mapping, { column }) => ({
+    const actual = correctColumn('time,wx,wy\n0,1,2', 1, (mapping, { column }) => ({
       ...mapping.get(column),
       channel: 'y',
     }));
@@ -192,13 +192,13 @@ describe('corrections', () => {
   });
 
   it('takes a role from the column that had it', () => {
-    const actual = correct('time,Light (lx),Other\n0,1,2', 2, (mapping, reference) =>
+    const actual = correctColumn('time,Light (lx),Other\n0,1,2', 2, (mapping, reference) =>
       createRole(mapping, reference, 'light'),
     );
     expect(actual.light.value).toEqual([2]);
   });
 
   it('leaves out a column', () => {
-    expect(correct('time,wx,wy\n0,1,2', 1, () => null).gyroscope).toEqual({ t: [0], y: [2] });
+    expect(correctColumn('time,wx,wy\n0,1,2', 1, () => null).gyroscope).toEqual({ t: [0], y: [2] });
   });
 });

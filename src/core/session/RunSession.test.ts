@@ -13,7 +13,7 @@ function createSession(kind = 'accelerometer') {
   return { clock, simulator, session: new RunSession(experiment, simulator) };
 }
 
-async function record(seconds, kind) {
+async function recordRun(seconds, kind) {
   const phone = createSession(kind);
   await phone.session.play();
   await phone.clock.advance(HAPTIC_SETTLE_SECONDS + seconds);
@@ -56,7 +56,7 @@ it('lets a sparse input stay silent', async () => {
 });
 
 it('pauses and keeps the samples when a continuous input stalls', async () => {
-  const { clock, simulator, session } = await record(1);
+  const { clock, simulator, session } = await recordRun(1);
   const expected = getValues(session.run, 'time');
   simulator.silentKinds.add('accelerometer');
   await clock.advance(10);
@@ -69,7 +69,7 @@ it('pauses and keeps the samples when a continuous input stalls', async () => {
 });
 
 it('pauses when an input fails', async () => {
-  const { simulator, session } = await record(1);
+  const { simulator, session } = await recordRun(1);
   simulator.failActiveInputs('interrupted');
 
   expect(session.state).toMatchObject({ status: 'paused', problem: { type: 'interrupted' } });
@@ -146,7 +146,7 @@ it('starts the sensor once when Play is pressed twice', async () => {
 });
 
 it('notifies views ten times a second', async () => {
-  const { clock, session } = await record(1);
+  const { clock, session } = await recordRun(1);
   const listener = jest.fn();
   session.subscribe(listener);
   await clock.advance(2);
@@ -155,7 +155,7 @@ it('notifies views ten times a second', async () => {
 });
 
 it('does no work while paused', async () => {
-  const { clock, simulator, session } = await record(1);
+  const { clock, simulator, session } = await recordRun(1);
   session.pause();
 
   expect([clock.timerCount, simulator.activeInputs.size]).toEqual([0, 0]);

@@ -12,7 +12,7 @@ export async function isInputAvailable(inputs: InputSources, kind: InputKind): P
   return (await inputs[kind]?.isAvailable().catch(() => false)) ?? false;
 }
 
-/** Checks the hardware, then asks for the permissions. Resolves to the first obstacle, if any. */
+/** Checks the hardware, then asks for the permissions. Resolves to the first problem, if any. */
 export async function checkRequirements(
   experiment: Experiment,
   { inputs, permissions }: SessionServices,

@@ -76,14 +76,14 @@ interface AxisButtonsProps extends Pick<ZoomPanelProps, 'dispatch'> {
 
 function AxisButtons({ axis, shown, dispatch }: AxisButtonsProps): ReactElement {
   const { back, forward } = AXIS_CONTROLS[axis];
-  const zoom = (factor: number): void =>
+  const zoomAxis = (factor: number): void =>
     dispatch({ type: 'zoom', axis, shown, factor, focus: 0.5 });
-  const pan = (fraction: number): void => dispatch({ type: 'pan', axis, shown, fraction });
+  const panAxis = (fraction: number): void => dispatch({ type: 'pan', axis, shown, fraction });
   const buttons = [
-    { label: `Zoom out on ${axis}`, icon: ZoomOut, onPress: () => zoom(1 / ZOOM_FACTOR) },
-    { label: `Zoom in on ${axis}`, icon: ZoomIn, onPress: () => zoom(ZOOM_FACTOR) },
-    { label: `Move ${back[0]}`, icon: back[1], onPress: () => pan(-PAN_FRACTION) },
-    { label: `Move ${forward[0]}`, icon: forward[1], onPress: () => pan(PAN_FRACTION) },
+    { label: `Zoom out on ${axis}`, icon: ZoomOut, onPress: () => zoomAxis(1 / ZOOM_FACTOR) },
+    { label: `Zoom in on ${axis}`, icon: ZoomIn, onPress: () => zoomAxis(ZOOM_FACTOR) },
+    { label: `Move ${back[0]}`, icon: back[1], onPress: () => panAxis(-PAN_FRACTION) },
+    { label: `Move ${forward[0]}`, icon: forward[1], onPress: () => panAxis(PAN_FRACTION) },
   ];
   return (
     <View style={styles.row}>

@@ -122,7 +122,7 @@ function restoreBuffers(
   );
 }
 
-/** A view would throw on a dangling binding, and take the whole app down with it. */
+/** A view would throw on a dangling binding, which would crash the app. */
 function assertBindingsExist(run: RunData): void {
   const elements = listElements(run.experiment);
   for (const bufferId of elements.flatMap(getBoundBufferIds)) getBuffer(run, bufferId);

@@ -31,8 +31,8 @@ export function getLinePosition(wavelengthNanometers: number): number {
 }
 
 function decodeColor([red, green, blue]: Color): Color {
-  const decode = (level: number): number => ((level / 255 + 0.055) / 1.055) ** 2.4;
-  return [decode(red), decode(green), decode(blue)];
+  const decodeLevel = (level: number): number => ((level / 255 + 0.055) / 1.055) ** 2.4;
+  return [decodeLevel(red), decodeLevel(green), decodeLevel(blue)];
 }
 
 function createCardLayer(color: Color, isShown: (seconds: number) => boolean): Layer {

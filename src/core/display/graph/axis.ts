@@ -78,10 +78,10 @@ export function applyUnitPrefix(
   if (axis.isLog || ticks.length < 2) return { ticks, unit };
   const step = ticks[1].value - ticks[0].value;
   const magnitude = Math.max(-ticks[0].value, ticks[ticks.length - 1].value);
-  const relabel = (factor: number): Tick[] =>
+  const scaleLabels = (factor: number): Tick[] =>
     ticks.map(({ value }) => ({ value, label: formatTick(value * factor, step * factor) }));
-  if (unit === 'Hz' && step >= 500) return { ticks: relabel(1e-3), unit: 'kHz' };
-  if (unit === 's' && magnitude < 0.1) return { ticks: relabel(1e3), unit: 'ms' };
+  if (unit === 'Hz' && step >= 500) return { ticks: scaleLabels(1e-3), unit: 'kHz' };
+  if (unit === 's' && magnitude < 0.1) return { ticks: scaleLabels(1e3), unit: 'ms' };
   return { ticks, unit };
 }
 

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { createTestEngine, feedValues, getLastValue, getValues } from '@test/engineHelpers';
 import { parseFormula } from '../../formula/parseFormula';
 
-function compute(op, constants, values) {
+function runOperation(op, constants, values) {
   const engine = createTestEngine([{ op, inputs: ['a', ...constants], outputs: ['result'] }]);
   feedValues(
     engine,
@@ -13,7 +13,7 @@ function compute(op, constants, values) {
   return getValues(engine, 'result');
 }
 
-function evaluate(expression, parameters = {}) {
+function evaluateExpression(expression, parameters = {}) {
   const step = {
     op: 'formula',
     inputs: Object.keys(parameters),
@@ -33,19 +33,19 @@ describe('arithmetic', () => {
     ['abs', [], [4, 9, NaN]],
     ['sqrt', [], [2, NaN, NaN]],
   ])('%s works element-wise and passes NaN on', (op, constants, expected) => {
-    expect(compute(op, constants, [4, -9, NaN])).toEqual(expected);
+    expect(runOperation(op, constants, [4, -9, NaN])).toEqual(expected);
   });
 
   it('returns NaN when the divisor is 0', () => {
-    expect(compute('divide', ['0'], [1])).toEqual([NaN]);
+    expect(runOperation('divide', ['0'], [1])).toEqual([NaN]);
   });
 
   it('returns NaN on overflow', () => {
-    expect(compute('power', ['999'], [10])).toEqual([NaN]);
+    expect(runOperation('power', ['999'], [10])).toEqual([NaN]);
   });
 
   it('returns nothing for empty input', () => {
-    expect(compute('abs', [], [])).toEqual([]);
+    expect(runOperation('abs', [], [])).toEqual([]);
   });
 });
 
@@ -64,24 +64,27 @@ describe('formula', () => {
     ['ln(exp(2)) + log10(1e3)', 5],
     ['cos(pi)', -1],
   ])('evaluates %s to %d', (expression, expected) => {
-    expect(evaluate(expression)).toBeCloseTo(expected, 12);
+    expect(evaluateExpression(expression)).toBeCloseTo(expected, 12);
   });
 
   it('reads a bracketed name', () => {
-    expect(evaluate('2 * [my length]', { 'my length': 4 })).toBe(8);
+    expect(evaluateExpression('2 * [my length]', { 'my length': 4 })).toBe(8);
   });
 
   it('agrees with JavaScript on a polynomial', async () => {
     const number = fc.double({ min: -1e3, max: 1e3, noNaN: true });
     await fc.assert(
       fc.property(number, number, (p, q) => {
-        expect(evaluate('p^2 - 3 * p * q + -q', { p, q })).toBeCloseTo(p ** 2 - 3 * p * q - q, 6);
+        expect(evaluateExpression('p^2 - 3 * p * q + -q', { p, q })).toBeCloseTo(
+          p ** 2 - 3 * p * q - q,
+          6,
+        );
       }),
     );
   });
 
   it('names an unknown variable', () => {
-    expect(() => evaluate('343 / Pich')).toThrow('There is no "Pich".');
+    expect(() => evaluateExpression('343 / Pich')).toThrow('There is no "Pich".');
   });
 
   it.each([

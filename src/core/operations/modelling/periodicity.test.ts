@@ -18,7 +18,7 @@ const getSine = (time, period = PERIOD) => Math.sin((2 * Math.PI * time) / perio
 const createEngine = (params, inputs = ['a']) =>
   createTestEngine([{ op: 'periodicity', inputs, outputs: OUTPUTS, params }]);
 
-function sample(getValue, { seconds = 12, rateHz = 100, noise = 0.02, seed = 1 } = {}) {
+function sampleSignal(getValue, { seconds = 12, rateHz = 100, noise = 0.02, seed = 1 } = {}) {
   const random = new Random(seed);
   const times = Array.from(
     { length: Math.round(seconds * rateHz) },
@@ -27,7 +27,7 @@ function sample(getValue, { seconds = 12, rateHz = 100, noise = 0.02, seed = 1 }
   return [times, times.map((time) => getValue(time) + random.getGaussian(noise))];
 }
 
-function analyze(params, [times, values]) {
+function analyzeSamples(params, [times, values]) {
   const engine = createEngine(params);
   feedValues(engine, 'a', times, values);
   finishRun(engine);
@@ -38,7 +38,8 @@ function analyze(params, [times, values]) {
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
-  const measure = (getValue, options) => analyze({ mode }, sample(getValue, options));
+  const measurePeriod = (getValue, options) =>
+    analyzeSamples({ mode }, sampleSignal(getValue, options));
 
   it.each([
     [0.1, 50, 4],
@@ -47,13 +48,13 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     [4.5, 100, 15],
     [1 / 440, 48_000, 0.6],
   ])('finds a period of %d s at %d Hz', (period, rateHz, seconds) => {
-    const actual = measure((t) => getSine(t, period), { rateHz, seconds }).period;
+    const actual = measurePeriod((t) => getSine(t, period), { rateHz, seconds }).period;
 
     expect(actual / period).toBeCloseTo(1, 2.5);
   });
 
   it('answers from two periods on', () => {
-    const actual = measure((t) => getSine(t, 2), { seconds: 4.4 });
+    const actual = measurePeriod((t) => getSine(t, 2), { seconds: 4.4 });
 
     expect(actual).toMatchObject({
       period: expect.closeTo(2, 1.5),
@@ -62,11 +63,11 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
   });
 
   it('measures the amplitude on top of an offset', () => {
-    expect(measure((t) => 1013 + 3 * getSine(t)).amplitude).toBeCloseTo(3, 1);
+    expect(measurePeriod((t) => 1013 + 3 * getSine(t)).amplitude).toBeCloseTo(3, 1);
   });
 
   it('measures the damping', () => {
-    expect(measure((t) => Math.exp(-0.15 * t) * getSine(t)).damping).toBeCloseTo(0.15, 2);
+    expect(measurePeriod((t) => Math.exp(-0.15 * t) * getSine(t)).damping).toBeCloseTo(0.15, 2);
   });
 
   it.each([
@@ -79,12 +80,12 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     ['NaN samples', (t) => (t % 0.37 < 0.01 ? NaN : getSine(t))],
     ['gaps', (t) => (t % 4 > 3.6 ? NaN : getSine(t))],
   ])('finds the period despite %s', (_, getValue) => {
-    expect(measure(getValue).period / PERIOD).toBeCloseTo(1, 2.5);
+    expect(measurePeriod(getValue).period / PERIOD).toBeCloseTo(1, 2.5);
   });
 
   it('finds the period of three axes whose magnitude has half that period', () => {
     const engine = createEngine({ mode }, ['x', 'y', 'z']);
-    const [times, x] = sample(getSine);
+    const [times, x] = sampleSignal(getSine);
     const z = times.map((time) => 0.4 * getSine(time) ** 2);
 
     engine.appendSamples('vector', { times, channels: { x, y: x.map((value) => -value), z } });
@@ -95,7 +96,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
 
   it('contains the true period within ±1σ in 60 to 90 percent of noisy trials', () => {
     const hits = Array.from({ length: 50 }, (_, seed) =>
-      measure(getSine, { seconds: 7, rateHz: 50, noise: 0.2, seed }),
+      measurePeriod(getSine, { seconds: 7, rateHz: 50, noise: 0.2, seed }),
     ).filter(({ period, uncertainty }) => Math.abs(period - PERIOD) <= uncertainty);
 
     expect(hits.length).toBeGreaterThanOrEqual(30);
@@ -109,29 +110,31 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     ['a step', (t) => Number(t > 7), 0.01],
     ['white noise', () => 0, 1],
   ])('never gives a number for %s', (_, getValue, noise) => {
-    expect(measure(getValue, { noise, seconds: 20 }).periods.filter(Number.isFinite)).toEqual([]);
+    expect(measurePeriod(getValue, { noise, seconds: 20 }).periods.filter(Number.isFinite)).toEqual(
+      [],
+    );
   });
 
   it('never gives a number for a random walk', () => {
     const random = new Random(5);
     let position = 0;
 
-    const { periods } = measure(() => (position += random.getGaussian()), { seconds: 30 });
+    const { periods } = measurePeriod(() => (position += random.getGaussian()), { seconds: 30 });
 
     expect(periods.filter(Number.isFinite)).toEqual([]);
   });
 
   it('gives no number for one sample', () => {
-    expect(analyze({ mode }, [[1], [5]])).toMatchObject({ period: NaN, status: 0 });
+    expect(analyzeSamples({ mode }, [[1], [5]])).toMatchObject({ period: NaN, status: 0 });
   });
 
   it('ignores a period outside the given limits', () => {
-    expect(analyze({ mode, minPeriodSeconds: 1 }, sample(getSine)).period).toBeNaN();
+    expect(analyzeSamples({ mode, minPeriodSeconds: 1 }, sampleSignal(getSine)).period).toBeNaN();
   });
 
   it('forgets the cycles before a pause', () => {
     const engine = createEngine({ mode });
-    const [times, values] = sample(getSine);
+    const [times, values] = sampleSignal(getSine);
     feedValues(engine, 'a', times.slice(0, 1100), values.slice(0, 1100));
     engine.endSegment();
 
@@ -141,7 +144,10 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
   });
 
   it('gives the same results for any split into batches', async () => {
-    const [times, values] = sample((t) => (t < 4 ? getSine(t) : 0), { seconds: 7, rateHz: 50 });
+    const [times, values] = sampleSignal((t) => (t < 4 ? getSine(t) : 0), {
+      seconds: 7,
+      rateHz: 50,
+    });
     const analyzeBatches = (splitIndices) => {
       const engine = createEngine({ mode });
       [0, ...splitIndices].forEach((start, i) => {
@@ -160,7 +166,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
 
   it('does no more work late in a run than early', () => {
     const engine = createEngine({ mode });
-    const [times, values] = sample(getSine, { seconds: 100, rateHz: 20 });
+    const [times, values] = sampleSignal(getSine, { seconds: 100, rateHz: 20 });
     const detect = jest.spyOn(PeriodDetector.prototype, 'detect');
     const addExtremum = jest.spyOn(PhaseRegression.prototype, 'add');
     const workPerPart = [0, 400, 800, 1200, 1600].map((start) => {
@@ -175,37 +181,43 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
 });
 
 it('follows a change of period in the window mode', () => {
-  const samples = sample((t) => getSine(t, t < 20 ? 0.5 : 1.2), { seconds: 31 });
+  const samples = sampleSignal((t) => getSine(t, t < 20 ? 0.5 : 1.2), { seconds: 31 });
 
-  expect(analyze({}, samples).period).toBeCloseTo(1.2, 3);
+  expect(analyzeSamples({}, samples).period).toBeCloseTo(1.2, 3);
 });
 
 describe('the longest stable segment', () => {
-  const measure = (getValue, seconds) =>
-    analyze({ mode: 'longestStableSegment' }, sample(getValue, { seconds, noise: 0.005 }));
+  const measurePeriod = (getValue, seconds) =>
+    analyzeSamples(
+      { mode: 'longestStableSegment' },
+      sampleSignal(getValue, { seconds, noise: 0.005 }),
+    );
 
   it('spans more than the window', () => {
-    expect(measure(getSine, 30).cycles).toBeGreaterThanOrEqual(Math.floor(30 / PERIOD) - 1);
+    expect(measurePeriod(getSine, 30).cycles).toBeGreaterThanOrEqual(Math.floor(30 / PERIOD) - 1);
   });
 
   it('outlasts a shorter oscillation that follows it', () => {
-    expect(measure((t) => getSine(t, t < 15 ? PERIOD : 0.5), 24)).toMatchObject({
+    expect(measurePeriod((t) => getSine(t, t < 15 ? PERIOD : 0.5), 24)).toMatchObject({
       period: expect.closeTo(PERIOD, 3),
       status: PERIODICITY_STATUS.ended,
     });
   });
 
   it('replaces a shorter oscillation that precedes it', () => {
-    expect(measure((t) => getSine(t, t < 6 ? 0.5 : PERIOD), 20).period).toBeCloseTo(PERIOD, 3);
+    expect(measurePeriod((t) => getSine(t, t < 6 ? 0.5 : PERIOD), 20).period).toBeCloseTo(
+      PERIOD,
+      3,
+    );
   });
 
   it('is not replaced by a longer but faint hum', () => {
-    const actual = measure((t) => (t < 10 ? getSine(t) : 0.03 * getSine(t, 0.12)), 40);
+    const actual = measurePeriod((t) => (t < 10 ? getSine(t) : 0.03 * getSine(t, 0.12)), 40);
 
     expect(actual.period).toBeCloseTo(PERIOD, 3);
   });
 
   it('does not span a push that shifts the phase', () => {
-    expect(measure((t) => getSine(t < 12 ? t : t + 0.08), 20).period).toBeCloseTo(PERIOD, 3);
+    expect(measurePeriod((t) => getSine(t < 12 ? t : t + 0.08), 20).period).toBeCloseTo(PERIOD, 3);
   });
 });

@@ -9,12 +9,11 @@ import {
   getValues,
 } from '@test/engineHelpers';
 import { closeToAll, createInputEngine, runStep, runStepOnArray } from '@test/stepHelpers';
-
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+import { getSum } from '../../common/numbers';
 
 function computeMeanAndDeviation(values) {
-  const mean = sum(values) / values.length;
-  const variance = sum(values.map((value) => (value - mean) ** 2)) / (values.length - 1);
+  const mean = getSum(values) / values.length;
+  const variance = getSum(values.map((value) => (value - mean) ** 2)) / (values.length - 1);
   return [mean, values.length > 1 ? Math.sqrt(variance) : NaN];
 }
 
@@ -69,7 +68,7 @@ describe('over a window', () => {
 
   it('equals the direct sum over each window', async () => {
     const property = fc.property(samples, fc.constantFrom(0.03, 0.25, 1), (rows, windowSeconds) => {
-      const times = rows.map((_, index) => sum(rows.slice(0, index + 1).map(([n]) => n)) / 256);
+      const times = rows.map((_, index) => getSum(rows.slice(0, index + 1).map(([n]) => n)) / 256);
       const values = rows.map(([, value]) => value);
       const params = { windowSeconds };
       const engine = createTestEngine([

@@ -80,8 +80,9 @@ describe('hysteresis', () => {
 
 describe('claps', () => {
   const times = createTimes(48_000, 48_000);
-  const ring = (age) => (age < 0 ? 0 : -Math.exp(-age / 0.1) * Math.sin(2 * Math.PI * 900 * age));
-  const values = times.map((time) => ring(time - 0.1) + ring(time - 0.7));
+  const getRinging = (age) =>
+    age < 0 ? 0 : -Math.exp(-age / 0.1) * Math.sin(2 * Math.PI * 900 * age);
+  const values = times.map((time) => getRinging(time - 0.1) + getRinging(time - 0.7));
 
   it('counts a clap once however long it rings, given a quiet time', () => {
     const actual = findCrossings([0.1], { useMagnitude: true, quietSeconds: 0.02 }, values, times);

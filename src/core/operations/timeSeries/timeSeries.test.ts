@@ -74,7 +74,7 @@ it('gives the same results for any split of two clocks and a pause into batches'
     endsBatch: fc.boolean(),
   });
 
-  function run(samples, pauseIndex, isSplit) {
+  function runSamples(samples, pauseIndex, isSplit) {
     const engine = createTestEngine(steps);
     let stepIndex = 0;
     samples.forEach(({ stepCount, value, inputId, endsBatch }, index) => {
@@ -91,7 +91,7 @@ it('gives the same results for any split of two clocks and a pause into batches'
 
   await fc.assert(
     fc.property(fc.array(sample, { minLength: 30, maxLength: 80 }), fc.nat(60), (samples, index) =>
-      expect(run(samples, index, true)).toEqual(run(samples, index, false)),
+      expect(runSamples(samples, index, true)).toEqual(runSamples(samples, index, false)),
     ),
     { numRuns: 40 },
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { setParameter } from '@/core/editor/stepEdits';
+import { setStepParameter } from '@/core/editor/stepEdits';
 import type { StepDefinition } from '@/core/experiment/schema';
 import type { ParameterDescriptor } from '@/core/operations/types';
 import { Select } from '@/ui/Select';
@@ -21,7 +21,7 @@ export function ParameterField({ step, parameter }: ParameterFieldProps): ReactE
   const { key, name, help } = parameter;
   const value = step.params[key] ?? parameter.defaultValue;
   const changeValue = (changed: unknown): void =>
-    void edit(setParameter(draft, step.id, key, changed), `${step.id}:${key}`);
+    void edit(setStepParameter(draft, step.id, key, changed), `${step.id}:${key}`);
 
   switch (parameter.type) {
     case 'number':

@@ -13,11 +13,14 @@ interface ColumnListProps {
   title: string;
   table: RecordingTable;
   mapping: ColumnMapping;
+  /** Columns whose one value restores a control of the experiment that exported the file. */
+  controlColumns: readonly RecordingColumn[];
   onSelect(column: RecordingColumn): void;
 }
 
 /** The columns of one table, each with its first values and what it is read as. */
-export function ColumnList({ title, table, mapping, onSelect }: ColumnListProps): ReactElement {
+export function ColumnList(props: ColumnListProps): ReactElement {
+  const { title, table, mapping, controlColumns, onSelect } = props;
   const palette = usePalette();
   return (
     <>
@@ -27,24 +30,27 @@ export function ColumnList({ title, table, mapping, onSelect }: ColumnListProps)
       <Card style={styles.card}>
         {table.columns.map((column, index) => {
           const role = mapping.get(column);
+          const isSetting = !role && controlColumns.includes(column);
+          const isUsed = role !== undefined || isSetting;
+          const usageText = isSetting ? 'Saved setting' : describeRole(role);
           const usedTone = isQuestion(role) ? 'warning' : 'accent';
           return (
             <Fragment key={index}>
               {index > 0 && <Divider />}
               <Button
-                label={`${column.header}: ${describeRole(role)}`}
+                label={`${column.header}: ${usageText}`}
                 onPress={() => onSelect(column)}
                 style={styles.row}
               >
                 <View style={styles.texts}>
-                  <Text variant="row" tone={role ? 'text' : 'secondaryText'} numberOfLines={2}>
+                  <Text variant="row" tone={isUsed ? 'text' : 'secondaryText'} numberOfLines={2}>
                     {column.header}
                   </Text>
                   <Text variant="caption" tone="secondaryText" isNumeric numberOfLines={1}>
                     {describeFirstValues(column)}
                   </Text>
-                  <Text variant="label" tone={role ? usedTone : 'secondaryText'}>
-                    {describeRole(role)}
+                  <Text variant="label" tone={isUsed ? usedTone : 'secondaryText'}>
+                    {usageText}
                   </Text>
                 </View>
                 <ChevronRight size={18} color={palette.secondaryText} />

@@ -81,3 +81,9 @@ it('stores nothing when the analysis is cancelled', async () => {
   expect(await countRuns(phone)).toBe(0);
   expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen();
 });
+
+it("labels the column of a control in an experiment's own export as a setting", async () => {
+  await openFile('Time (s),Rotation rate x (rad/s),Length L (m)\n0,0.1,0.8\n0.1,0.2,\n');
+
+  expect(await screen.findByLabelText('Length L (m): Saved setting')).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { getBaseName } from '@/core/common/text';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { getSensorLabel } from '@/core/recordings/matchInputs';
+import { findControlColumns } from '@/core/recordings/readControlValues';
 import type { ColumnReference } from '@/core/recordings/types';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
@@ -41,6 +42,10 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
   const hasSeveralTables = recording.tables.length > 1;
   const skippedRows = describeSkippedRows(series, hasSeveralTables);
   const [question] = mapped.problems.values();
+  const { sourceExperiment } = detection;
+  const controlColumns = sourceExperiment
+    ? [...findControlColumns(recording, sourceExperiment).values()]
+    : [];
 
   return (
     <ImportLayout
@@ -95,6 +100,7 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
           title={hasSeveralTables ? getBaseName(table.fileName) : 'Columns'}
           table={table}
           mapping={mapping}
+          controlColumns={controlColumns}
           onSelect={(column) => setEditedColumn({ table, column })}
         />
       ))}

@@ -2,8 +2,8 @@
 export type DataOrigin = 'sensor' | 'speaker' | 'keptPoints';
 
 /** Returns the guidance for a figure without values, for a user who can control the run. */
-export function getEmptyHint(origin: DataOrigin, hasStarted: boolean): string {
+export function getEmptyHint(origin: DataOrigin, hasStarted: boolean, startLabel = 'Play'): string {
   if (origin === 'keptPoints') return 'Keep a point to see it here';
   if (hasStarted) return 'No values yet';
-  return origin === 'speaker' ? 'Press Play to hear it' : 'Press Play to measure';
+  return `Press ${startLabel} to ${origin === 'speaker' ? 'hear it' : 'measure'}`;
 }

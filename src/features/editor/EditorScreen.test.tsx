@@ -230,3 +230,12 @@ it.each([
   expect(await listExperiments(services.database)).toEqual([]);
   expect(await services.database.execute('SELECT id FROM runs')).toHaveLength(expectedRunCount);
 });
+
+it('names the Live button in the hint of an empty graph', async () => {
+  const { advance } = await renderApp('/editor');
+  await buildSpectrum();
+  await press('Views', 'tab');
+  await advance(1);
+
+  expect(await screen.findByText('Press Live to measure')).toBeOnTheScreen();
+});

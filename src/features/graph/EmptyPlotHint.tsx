@@ -1,9 +1,10 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { type ReactElement, useContext, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type DataOrigin, getEmptyHint } from '@/core/display/getEmptyHint';
 import type { RunSource } from '@/core/session/RunSource';
 import { Text } from '@/ui/Text';
 import { SPACING, usePalette } from '@/ui/theme';
+import { StartLabelContext } from './StartLabelContext';
 
 interface EmptyPlotHintProps {
   source: RunSource;
@@ -13,6 +14,7 @@ interface EmptyPlotHintProps {
 /** One line of guidance, centered over a figure that has nothing to draw. */
 export function EmptyPlotHint({ source, origin }: EmptyPlotHintProps): ReactElement {
   const palette = usePalette();
+  const startLabel = useContext(StartLabelContext);
   const hasStarted = useSyncExternalStore(source.subscribe, () => source.run.durationSeconds > 0);
   return (
     <View style={styles.container}>
@@ -21,7 +23,7 @@ export function EmptyPlotHint({ source, origin }: EmptyPlotHintProps): ReactElem
         tone="secondaryText"
         style={[styles.hint, { backgroundColor: palette.card }]}
       >
-        {source.controls ? getEmptyHint(origin, hasStarted) : 'No values'}
+        {source.controls ? getEmptyHint(origin, hasStarted, startLabel) : 'No values'}
       </Text>
     </View>
   );

@@ -5,6 +5,7 @@ import { describePart } from '@/core/editor/describePart';
 import { ELEMENT_TYPE_NAMES, moveElement } from '@/core/editor/viewEdits';
 import type { ViewElement } from '@/core/experiment/elementSchema';
 import { listElements } from '@/core/experiment/views';
+import { StartLabelContext } from '@/features/graph/StartLabelContext';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -54,7 +55,9 @@ export function ElementPreview({ element, index, count }: ElementPreviewProps): 
         />
       </View>
       {preview && previewView.elements.length > 0 && !hasErrors ? (
-        <ViewBlocks view={previewView} source={preview} />
+        <StartLabelContext value="Live">
+          <ViewBlocks view={previewView} source={preview} />
+        </StartLabelContext>
       ) : (
         <Card>
           <PartErrors part={part} />

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The label of the button that starts the run on this screen. */
+export const StartLabelContext = createContext('Play');

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 /** Microphone → FFT → graph, with only the required fields of the file format, all filled in. */
-export function createSpectrumFile(changes = {}): any {
+export function createSpectrumFile(changes = {}) {
   return {
     id: 'spectrum',
     title: 'Tuning fork',

@@ -97,7 +97,8 @@ it('keeps a run in progress when another app opens a file', async () => {
   await advance(2.15);
   const url = services.files.addFile({ name: 'fork.zip', bytes: validZip });
 
-  await act(async () => (addEventListener.mock.lastCall as any)[1]({ url }));
+  const [, openUrl] = addEventListener.mock.lastCall;
+  await act(async () => openUrl({ url }));
   await press('Import');
   await press('Done');
 

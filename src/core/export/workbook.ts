@@ -69,5 +69,7 @@ function addEntry(
     entry.size += bytes.length;
     entry.crc = updateCrc(bytes, entry.crc);
     deflate.push(bytes, isFinal);
+    // fflate would otherwise collect about 100 kB, and compress it in one task.
+    if (level > 0 && !isFinal) deflate.flush();
   };
 }

@@ -62,8 +62,8 @@ module.exports = defineConfig([
         'error',
         {
           selector:
-            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
-          message: 'fc.assert returns a promise; await it.',
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert'][arguments.0.callee.property.name='asyncProperty']",
+          message: 'fc.assert returns a promise for an asyncProperty; await it.',
         },
       ],
     },

@@ -63,7 +63,7 @@ it.each(CASES)('%s gives the same results for any split into batches', async (_,
   const expected = getAllValues(run);
 
   const cutArbitrary = fc.tuple(fc.double({ min: 0, max: 1, noNaN: true }), fc.boolean());
-  await fc.assert(
+  fc.assert(
     fc.property(fc.array(cutArbitrary, { minLength: 1 }), (cuts) => {
       const engine = new Engine(experiment);
       deliveries.forEach(([inputId, batch], deliveryIndex) => {

@@ -31,8 +31,8 @@ describe('measureRegion', () => {
     expect(actual).toEqual([0.299, 0.587, 0.114].map((weight) => expect.closeTo(weight, 12)));
   });
 
-  it('agrees with color-convert on luminance, saturation and value in both byte orders', async () => {
-    await fc.assert(
+  it('agrees with color-convert on luminance, saturation and value in both byte orders', () => {
+    fc.assert(
       fc.property(colors, byteOrders, (color, byteOrder) => {
         const [, saturation, value] = convert.rgb.hsv.raw(...color);
         expect(measurePixels([color], { byteOrder })).toMatchObject({
@@ -44,8 +44,8 @@ describe('measureRegion', () => {
     );
   });
 
-  it('agrees with color-convert on hue to 0.12°', async () => {
-    await fc.assert(
+  it('agrees with color-convert on hue to 0.12°', () => {
+    fc.assert(
       fc.property(colors, byteOrders, (color, byteOrder) => {
         fc.pre(Math.max(...color) - Math.min(...color) > 5);
         const difference =

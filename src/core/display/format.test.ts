@@ -49,11 +49,11 @@ it('formats southern and western coordinates in DMS', () => {
   expect(formatCoordinates(-50.3, -0.5, 'dms')).toBe(`50°18'00.00"S 0°30'00.00"W`);
 });
 
-it('keeps DMS minutes and seconds below 60 and the value within half a hundredth of a second', async () => {
+it('keeps DMS minutes and seconds below 60 and the value within half a hundredth of a second', () => {
   const nearWholeMinute = fc
     .tuple(fc.nat(90 * 60), fc.double({ min: 0, max: 1e-5, noNaN: true }))
     .map(([minutes, offset]) => Math.abs(minutes / 60 - offset));
-  await fc.assert(
+  fc.assert(
     fc.property(nearWholeMinute, (latitude) => {
       const [degrees, minutes, seconds] = formatCoordinates(latitude, 0, 'dms')
         .split(/[°'"]/)

@@ -188,7 +188,7 @@ it('undoes consecutive edits of one field together', () => {
   expect(undoEdit(history)).toEqual(createHistory(first));
 });
 
-it('keeps any sequence of edits well-formed, with a part that runs', async () => {
+it('keeps any sequence of edits well-formed, with a part that runs', () => {
   const removeAt = (index) => (draft) => {
     const parts = [
       ...draft.inputs.map(({ id }) => ({ type: 'input', id })),
@@ -203,7 +203,7 @@ it('keeps any sequence of edits well-formed, with a part that runs', async () =>
     fc.constantFrom(...ELEMENT_TYPES).map((type) => (draft) => appendElement(draft, type)),
     fc.nat().map(removeAt),
   );
-  await fc.assert(
+  fc.assert(
     fc.property(fc.array(editArbitrary, { minLength: 4, maxLength: 12 }), (edits) => {
       const draft = edits.reduce((current, edit) => edit(current), createDraft('id'));
 

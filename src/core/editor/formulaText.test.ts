@@ -39,12 +39,12 @@ it('lists the variables that the parser finds', () => {
   expect(parseFormula(expression)).toHaveProperty('variableNames', listVariables(expression));
 });
 
-it('converts to visible names and back without change, whatever the names are', async () => {
+it('converts to visible names and back without change, whatever the names are', () => {
   const name = fc.oneof(
     fc.string(),
     fc.constantFrom('pi', 'a', 'B', 'T²', 'x y', 'x', 'true', 'sqrt'),
   );
-  await fc.assert(
+  fc.assert(
     fc.property(name, name, name, (...bufferNames) => {
       const buffers: any = ['a', 'b', 'c'].map((id, index) => ({ id, name: bufferNames[index] }));
       const names = getVisibleNames({ buffers });

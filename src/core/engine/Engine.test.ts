@@ -123,7 +123,7 @@ describe('streams on different clocks', () => {
     expect(getValues(engine, 'sum')).toEqual([105]);
   });
 
-  it('gives the same result for any interleaving of the two inputs', async () => {
+  it('gives the same result for any interleaving of the two inputs', () => {
     const times = { a: createTimes(60, 20), b: createTimes(21, 7) };
     const runInOrder = (order) => {
       const engine = createTestEngine([SUM_STEP], { maxLengths: { a: 2, b: 1 } });
@@ -137,7 +137,7 @@ describe('streams on different clocks', () => {
     };
     const expected = runInOrder([]);
 
-    await fc.assert(
+    fc.assert(
       fc.property(fc.array(fc.tuple(fc.constantFrom('a', 'b'), fc.nat(12))), (order) => {
         expect(runInOrder(order)).toEqual(expected);
       }),

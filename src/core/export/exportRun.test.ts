@@ -67,8 +67,8 @@ describe('CSV and TSV', () => {
     expect(exportLines(recordValues([1.5]), { format, decimalSeparator })[1]).toBe(expected);
   });
 
-  it('keeps every bit of every value', async () => {
-    await fc.assert(
+  it('keeps every bit of every value', () => {
+    fc.assert(
       fc.property(doubles, (values) => {
         const actual = exportLines(recordValues(values), { bufferIds: ['x'] }).slice(1);
         expect(actual.map(Number)).toEqual(values.map((value) => value + 0));
@@ -223,8 +223,8 @@ it('stores the CRC-32 of a worksheet that was written in several chunks', () => 
   expect(actual).toBe(crc32(unzipSync(bytes)[path]));
 });
 
-it('keeps every bit of every value in a workbook', async () => {
-  await fc.assert(
+it('keeps every bit of every value in a workbook', () => {
+  fc.assert(
     fc.property(doubles, (values) => {
       const { Sheets } = read(exportBytes(recordValues(values), { format: 'xlsx' }), {
         cellText: false,

@@ -20,8 +20,8 @@ it.each([
   expect(createSafeFileName(name, 'csv')).toBe(expected);
 });
 
-it('creates a well-formed file name of at most 255 bytes without reserved characters', async () => {
-  await fc.assert(
+it('creates a well-formed file name of at most 255 bytes without reserved characters', () => {
+  fc.assert(
     fc.property(texts, (name) => {
       const actual = createSafeFileName(name, 'xlsx');
       expect(actual).toMatch(/^(?!\.)[^/\\:*?"<>|\p{Cc}\p{Cs}]+\.xlsx$/u);
@@ -36,8 +36,8 @@ it('numbers sheet names that are duplicate, empty or reserved', () => {
   expect(actual).toEqual(['Graph', 'graph (2)', 'View 3', 'History (2)']);
 });
 
-it("creates sheet names that satisfy Excel's rules", async () => {
-  await fc.assert(
+it("creates sheet names that satisfy Excel's rules", () => {
+  fc.assert(
     fc.property(fc.array(texts), (titles) => {
       const names = createSheetNames([...titles, ...titles]);
       for (const name of names) expect(name).toMatch(/^(?!')[^/\\:*?[\]]{1,31}(?<!')$/);

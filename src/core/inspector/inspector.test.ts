@@ -26,9 +26,9 @@ describe('viewport', () => {
     focus,
   });
 
-  it('keeps the focus point fixed while zooming', async () => {
+  it('keeps the focus point fixed while zooming', () => {
     const unit = fc.double({ min: 0, max: 1, noNaN: true });
-    await fc.assert(
+    fc.assert(
       fc.property(fc.double({ min: 0.1, max: 10, noNaN: true }), unit, (factor, focus) => {
         const [min, max] = reduceViewport(
           INITIAL_VIEWPORT,
@@ -48,14 +48,14 @@ describe('viewport', () => {
     expect(actual.xDomain).toEqual([expect.closeTo(10), expect.closeTo(1000)]);
   });
 
-  it('keeps the domain finite and non-empty after any gestures', async () => {
+  it('keeps the domain finite and non-empty after any gestures', () => {
     const action = fc.oneof(
       fc
         .tuple(fc.double(), fc.double())
         .map(([factor, focus]) => createZoomAction(SHOWN, factor, focus)),
       fc.double().map((fraction) => ({ type: 'pan', axis: 'x', shown: SHOWN, fraction })),
     );
-    await fc.assert(
+    fc.assert(
       fc.property(fc.array(action), (actions) => {
         const [min, max] = actions.reduce(reduceViewport, INITIAL_VIEWPORT).xDomain ?? [0, 1];
         expect(Number.isFinite(max - min) && min < max).toBe(true);

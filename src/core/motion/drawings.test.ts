@@ -16,14 +16,14 @@ function getMarkerCenter({ shapes }) {
   return { x: left + radius, y };
 }
 
-it('yields only finite coordinates, whatever the values and ranges', async () => {
+it('yields only finite coordinates, whatever the values and ranges', () => {
   const values = fc.oneof(
     fc.double(),
     fc.constantFrom(0, NaN),
     fc.integer({ min: -400, max: 400 }),
   );
   const limits = fc.double({ noNaN: true, noDefaultInfinity: true });
-  await fc.assert(
+  fc.assert(
     fc.property(values, values, values, limits, limits, (a, b, c, min, max) => {
       const options = { ...FORMAT, min, max };
       const drawings = [

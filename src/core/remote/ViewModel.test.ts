@@ -78,9 +78,9 @@ it('stays under 50 kB for a spectrum with a full spectrogram', async () => {
   expect(json.length).toBeLessThan(MAX_POLL_BYTES);
 });
 
-it('packs points to a millionth of the axis span, however far the axis is from 0', async () => {
+it('packs points to a millionth of the axis span, however far the axis is from 0', () => {
   const fractionsArbitrary = fc.array(fc.double({ min: 0, max: 1, noNaN: true }));
-  await fc.assert(
+  fc.assert(
     fc.property(fc.integer({ min: -1e6, max: 1e6 }), fractionsArbitrary, (min, fractions) => {
       const axis = { domain: [min, min + 0.01], isLog: false };
       const x = [...fractions.map((fraction) => min + 0.01 * fraction), NaN];

@@ -21,8 +21,8 @@ const eventsArbitrary = fc.array(
   ),
 );
 
-it('makes only the specified transitions', async () => {
-  await fc.assert(
+it('makes only the specified transitions', () => {
+  fc.assert(
     fc.property(eventsArbitrary, (events) => {
       events.reduce((state, event) => {
         const next = reduceRunState(state, event);
@@ -33,8 +33,8 @@ it('makes only the specified transitions', async () => {
   );
 });
 
-it('returns to idle from any state on clear', async () => {
-  await fc.assert(
+it('returns to idle from any state on clear', () => {
+  fc.assert(
     fc.property(eventsArbitrary, (events) => {
       const actual = [...events, { type: 'clear' }].reduce(reduceRunState, INITIAL_RUN_STATE);
       expect(actual).toEqual({ status: 'idle', problem: null });

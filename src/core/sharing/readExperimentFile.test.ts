@@ -86,12 +86,12 @@ it.each([
   expect(readExperimentFile(bytes)).toEqual({ status: 'refused', messages: [message] });
 });
 
-it('reads back the experiment that was packed', async () => {
+it('reads back the experiment that was packed', () => {
   const text = fc.string({
     unit: fc.oneof(fc.string({ unit: 'binary' }), fc.constant('\uFFFD')),
     maxLength: 2,
   });
-  await fc.assert(
+  fc.assert(
     fc.property(builtInArbitrary, text, text, (id, title, description) => {
       const experiment = { ...getBuiltIn(id), title: `(${title})`, description };
 
@@ -102,8 +102,8 @@ it('reads back the experiment that was packed', async () => {
   );
 });
 
-it('never throws for a zip with a changed byte', async () => {
-  await fc.assert(
+it('never throws for a zip with a changed byte', () => {
+  fc.assert(
     fc.property(fc.nat(), fc.nat(255), (index, byte) => {
       const bytes = zipExperiment(file);
       bytes[index % bytes.length] = byte;

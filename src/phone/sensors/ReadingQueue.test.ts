@@ -13,9 +13,9 @@ function createQueue(kind, rateHz) {
 }
 
 describe('a continuous sensor', () => {
-  it('delivers the lower of rateHz and the hardware rate', async () => {
+  it('delivers the lower of rateHz and the hardware rate', () => {
     const rates = fc.integer({ min: 1, max: 500 });
-    await fc.assert(
+    fc.assert(
       fc.property(rates, rates, (rateHz, hardwareRateHz) => {
         const { queue, push } = createQueue('pressure', rateHz);
         for (let i = 0; i < 10 * hardwareRateHz; i++) push(i / hardwareRateHz);

@@ -81,9 +81,9 @@ describe('SpectrogramImage', () => {
     expect([...bytes.subarray(-8)]).toEqual([0, 0, 0, 0, ...COLOR_STOPS.at(-1), 255]);
   });
 
-  it('gives the same pixels when painted in steps as when painted at once', async () => {
+  it('gives the same pixels when painted in steps as when painted at once', () => {
     const width = 5;
-    await fc.assert(
+    fc.assert(
       fc.property(fc.array(fc.nat(7), { minLength: 1 }), (newColumnCounts) => {
         const image = new SpectrogramImage(width);
         const columns = [];

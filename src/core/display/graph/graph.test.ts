@@ -35,13 +35,13 @@ function countReads(sampleCount) {
   return readCount;
 }
 
-it('finds the extremes of every block of a growing, rolling series', async () => {
+it('finds the extremes of every block of a growing, rolling series', () => {
   const value = fc.oneof(fc.integer({ min: -1000, max: 1000 }), fc.constant(NaN));
   const batch = fc.oneof(
     fc.array(value, { maxLength: 300, size: 'max' }),
     fc.constant(Array(150).fill(NaN)),
   );
-  await fc.assert(
+  fc.assert(
     fc.property(
       fc.array(batch, { minLength: 1 }),
       fc.nat(9),
@@ -117,11 +117,11 @@ it('leaves a gap at NaN and draws an isolated sample as a dot', () => {
   expect(actual).toMatchObject({ line: 'M0 80L8 80', dots: 'M24 80h0' });
 });
 
-it('fits a domain that contains the data', async () => {
+it('fits a domain that contains the data', () => {
   const number = fc
     .double({ min: -1e9, max: 1e9, noNaN: true })
     .map((n) => Math.round(n * 1e6) / 1e6);
-  await fc.assert(
+  fc.assert(
     fc.property(number, number, (a, b) => {
       const [min, max] = fitDomain([Math.min(a, b), Math.max(a, b)], null, false);
       expect(min <= Math.min(a, b) && max >= Math.max(a, b) && min < max).toBe(true);

@@ -40,8 +40,8 @@ function* decimateUpdates({ updates, maxLength }) {
   }
 }
 
-it('selects the same points with and without the previous result', async () => {
-  await fc.assert(
+it('selects the same points with and without the previous result', () => {
+  fc.assert(
     fc.property(updatesArbitrary, (scenario) => {
       for (const { trace, points } of decimateUpdates(scenario)) {
         const expected = decimateTrace(trace, { columnCount: COLUMN_COUNT });
@@ -52,8 +52,8 @@ it('selects the same points with and without the previous result', async () => {
   );
 });
 
-it('finds the same extent with and without settled points', async () => {
-  await fc.assert(
+it('finds the same extent with and without settled points', () => {
+  fc.assert(
     fc.property(updatesArbitrary, (scenario) => {
       for (const { points, isLog } of decimateUpdates(scenario)) {
         expect(getSeriesExtent([points], 'y', isLog)).toEqual(getExtent([points.y], isLog));
@@ -64,8 +64,8 @@ it('finds the same extent with and without settled points', async () => {
 
 it.each(['line', 'points', 'steps'])(
   'creates the same %s paths with and without settled points',
-  async (style) => {
-    await fc.assert(
+  (style) => {
+    fc.assert(
       fc.property(updatesArbitrary, (scenario) => {
         for (const { points, isLog } of decimateUpdates(scenario)) {
           const xAxis = { domain: [0, 600], isLog: false };

@@ -71,9 +71,9 @@ describe('formula', () => {
     expect(evaluateExpression('2 * [my length]', { 'my length': 4 })).toBe(8);
   });
 
-  it('agrees with JavaScript on a polynomial', async () => {
+  it('agrees with JavaScript on a polynomial', () => {
     const number = fc.double({ min: -1e3, max: 1e3, noNaN: true });
-    await fc.assert(
+    fc.assert(
       fc.property(number, number, (p, q) => {
         expect(evaluateExpression('p^2 - 3 * p * q + -q', { p, q })).toBeCloseTo(
           p ** 2 - 3 * p * q - q,
@@ -106,9 +106,9 @@ describe('formula', () => {
     expect(parseFormula(`${'('.repeat(40)}1${')'.repeat(40)}`).message).toMatch(/nested/);
   });
 
-  it('never throws on arbitrary text', async () => {
+  it('never throws on arbitrary text', () => {
     const token = fc.constantFrom(...'()[]+-*/^?:,.!<=ab1 '.split(''), 'sin', 'pi');
-    await fc.assert(
+    fc.assert(
       fc.property(fc.array(token), (tokens) => {
         expect(['valid', 'invalid']).toContain(parseFormula(tokens.join('')).status);
       }),

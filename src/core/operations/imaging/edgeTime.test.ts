@@ -33,8 +33,8 @@ function findEdges(values, level, batchSize = values.length) {
 
 const createDoubles = (min, max) => fc.double({ min, max, noNaN: true });
 
-it('recovers the time of a fully exposed step, whatever its direction and the threshold', async () => {
-  await fc.assert(
+it('recovers the time of a fully exposed step, whatever its direction and the threshold', () => {
+  fc.assert(
     fc.property(
       createDoubles(0.5, 0.7),
       createDoubles(0.05, 0.95),
@@ -61,9 +61,9 @@ it.each([
   expect(edges).toEqual(crossings);
 });
 
-it('gives the same times for any split into batches', async () => {
+it('gives the same times for any split into batches', () => {
   const signals = fc.array(fc.constantFrom(0, 0, 0.4, 1, 1), { minLength: 1, maxLength: 60 });
-  await fc.assert(
+  fc.assert(
     fc.property(signals, fc.integer({ min: 1, max: 7 }), (values, batchSize) => {
       expect(findEdges(values, 0.5, batchSize)).toEqual(findEdges(values, 0.5));
     }),

@@ -47,13 +47,13 @@ describe('heading', () => {
     expect(getHeading({ headingDegrees: 0 }, { x: -20, y: 0, z: -45 })).toBeCloseTo(90);
   });
 
-  it('does not depend on the tilt or the hemisphere', async () => {
+  it('does not depend on the tilt or the hemisphere', () => {
     const attitudes = fc.record({
       headingDegrees: fc.integer({ min: 1, max: 359 }),
       pitchDegrees: fc.integer({ min: -59, max: 59 }),
       rollDegrees: fc.integer({ min: -80, max: 80 }),
     });
-    await fc.assert(
+    fc.assert(
       fc.property(attitudes, fc.integer({ min: -60, max: 60 }), (attitude, z) => {
         expect(getHeading(attitude, { x: 0, y: 20, z })).toBeCloseTo(attitude.headingDegrees, 6);
       }),
@@ -120,8 +120,8 @@ describe('pulseWidth', () => {
     expect(getValues(engine, 'width')).toEqual([]);
   });
 
-  it('does not depend on the split into batches', async () => {
-    await fc.assert(
+  it('does not depend on the split into batches', () => {
+    fc.assert(
       fc.property(fc.array(fc.constantFrom(0, 0.5, 1, 3, NaN), { maxLength: 40 }), (values) => {
         const engine = createEngine();
         values.forEach((value, index) => feedValues(engine, 'a', [index + 1], [value]));

@@ -43,8 +43,8 @@ const DEGENERATE_CASES = [
 ];
 
 describe('autocorrelation', () => {
-  it('equals the direct sum', async () => {
-    await fc.assert(
+  it('equals the direct sum', () => {
+    fc.assert(
       fc.property(pairsArbitrary, (pairs) => {
         const a = pairs.map(([value]) => value);
         const { correlation } = runCorrelation('autocorrelation', { a: createInput(a) });
@@ -77,8 +77,8 @@ describe('autocorrelation', () => {
 describe('crosscorrelation', () => {
   const correlate = (a, b, params?) => runCorrelation('crosscorrelation', { a, b }, params);
 
-  it('equals the direct sum at negative and positive lags', async () => {
-    await fc.assert(
+  it('equals the direct sum at negative and positive lags', () => {
+    fc.assert(
       fc.property(pairsArbitrary, (pairs) => {
         const [a, b] = [0, 1].map((column) => pairs.map((pair) => pair[column]));
         const lags = Array.from({ length: 2 * a.length - 1 }, (_, i) => i + 1 - a.length);

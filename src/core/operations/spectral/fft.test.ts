@@ -32,13 +32,13 @@ function getDirectMagnitudes(values, size) {
 }
 
 describe('fft', () => {
-  it('equals the direct sum over the input, zero-padded to the next power of two', async () => {
+  it('equals the direct sum over the input, zero-padded to the next power of two', () => {
     const valuesArbitrary = fc.array(fc.integer({ min: -99, max: 99 }), {
       minLength: 3,
       maxLength: 40,
       size: 'max',
     });
-    await fc.assert(
+    fc.assert(
       fc.property(valuesArbitrary, (values) => {
         const engine = runFft(createTimes(values.length, 1), values, { window: 'none' });
         const expected = getDirectMagnitudes(values, 2 ** Math.ceil(Math.log2(values.length)));
@@ -57,20 +57,17 @@ describe('fft', () => {
   it.each([
     ['an unpadded', 256],
     ['a padded', 150],
-  ])(
-    'interpolates frequency and amplitude between the bins of %s window',
-    async (_, sampleCount) => {
-      const times = createTimes(400, 100);
-      await fc.assert(
-        fc.property(fc.double({ min: 10, max: 40, noNaN: true }), (frequencyHz) => {
-          const engine = runFft(times, sampleSine(times, frequencyHz, 2), { sampleCount });
-          expect(getLastValue(engine, 'peak')).toBeCloseTo(frequencyHz, 3);
-          expect(getLastValue(engine, 'amplitude')).toBeCloseTo(2, 3);
-        }),
-        { numRuns: 15 },
-      );
-    },
-  );
+  ])('interpolates frequency and amplitude between the bins of %s window', (_, sampleCount) => {
+    const times = createTimes(400, 100);
+    fc.assert(
+      fc.property(fc.double({ min: 10, max: 40, noNaN: true }), (frequencyHz) => {
+        const engine = runFft(times, sampleSine(times, frequencyHz, 2), { sampleCount });
+        expect(getLastValue(engine, 'peak')).toBeCloseTo(frequencyHz, 3);
+        expect(getLastValue(engine, 'amplitude')).toBeCloseTo(2, 3);
+      }),
+      { numRuns: 15 },
+    );
+  });
 
   it.each([100, 30])('finds the frequency of jittered %d Hz data with no parameters', (rateHz) => {
     const random = new Random(1);

@@ -41,8 +41,8 @@ describe('pitch', () => {
     ['a sine', [1], 4200],
     ['a missing fundamental', [0, 1, 0.8, 0.6], 2000],
     ['a dominant second harmonic', [0.2, 1, 0.3, 0.2], 2000],
-  ])('is within 1 cent for %s', async (_, amplitudes, maxFrequencyHz) => {
-    await fc.assert(
+  ])('is within 1 cent for %s', (_, amplitudes, maxFrequencyHz) => {
+    fc.assert(
       fc.property(fc.integer({ min: 55, max: maxFrequencyHz }), (expected) => {
         const actual = measurePitch(createTone(expected, amplitudes));
         expect(Math.abs(1200 * Math.log2(actual / expected))).toBeLessThan(1);
@@ -95,8 +95,8 @@ describe('envelope', () => {
     return (seconds) => (seconds < 0.05 ? 0 : 10 * (seconds - 0.05) * getNoise());
   }
 
-  it('rises through any level within one sample of the signal', async () => {
-    await fc.assert(
+  it('rises through any level within one sample of the signal', () => {
+    fc.assert(
       fc.property(fc.double({ min: 0.01, max: 1, noNaN: true }), (level) => {
         const threshold = { op: 'threshold', inputs: ['envelope', `${level}`], outputs: ['time'] };
         const engine = runSteps([step, threshold], createRisingNoise());

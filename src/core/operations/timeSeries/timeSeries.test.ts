@@ -47,7 +47,7 @@ describe('time-series operations with default parameters', () => {
   });
 });
 
-it('gives the same results for any split of two clocks and a pause into batches', async () => {
+it('gives the same results for any split of two clocks and a pause into batches', () => {
   const steps = [
     ...defaultSteps,
     { op: 'average', inputs: ['a'], outputs: ['mean', 'spread'], params: { windowSeconds: 0.35 } },
@@ -89,7 +89,7 @@ it('gives the same results for any split of two clocks and a pause into batches'
       .map((id) => [id, [...getBuffer(engine, id).getTimes()], getValues(engine, id)]);
   }
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.array(sample, { minLength: 30, maxLength: 80 }), fc.nat(60), (samples, index) =>
       expect(runSamples(samples, index, true)).toEqual(runSamples(samples, index, false)),
     ),

@@ -23,13 +23,13 @@ async function expectRunToContinue({ session, clock }) {
 }
 
 describe('RequestParser', () => {
-  it('parses the same request however it is split', async () => {
+  it('parses the same request however it is split', () => {
     const bytes = strToU8(
       'POST /control?cmd=set HTTP/1.1\r\nContent-Type: application/x-www-form-urlencoded\r\n' +
         'Content-Length: 21\r\n\r\nbuffer=%C2%B5&value=3',
     );
     const cutsArbitrary = fc.array(fc.nat(bytes.length));
-    await fc.assert(
+    fc.assert(
       fc.property(cutsArbitrary, (cuts) => {
         const parser = new RequestParser('client');
         const offsets = [0, ...cuts.sort((a, b) => a - b)];
@@ -42,7 +42,7 @@ describe('RequestParser', () => {
     );
   });
 
-  it('throws only HttpError for a corrupted request', async () => {
+  it('throws only HttpError for a corrupted request', () => {
     const bytes = strToU8(
       'POST /a?b=%20 HTTP/1.1\r\nTransfer-Encoding: chunked\r\n\r\n1\r\na\r\n0\r\n\r\n',
     );
@@ -54,7 +54,7 @@ describe('RequestParser', () => {
         return error;
       }
     };
-    await fc.assert(
+    fc.assert(
       fc.property(fc.nat(bytes.length), fc.nat(255), (index, byte) => {
         const error = getError(index, byte);
         expect(error === null || error instanceof HttpError).toBe(true);

@@ -110,6 +110,7 @@ export const centripetal = defineExperiment({
         {
           type: 'value',
           label: 'Acceleration a',
+          caption: 'While it spins steadily',
           bindings: ['centripetalAcceleration'],
           decimals: 1,
         },

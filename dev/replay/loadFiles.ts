@@ -6,7 +6,7 @@ import { extractSeries } from '@/core/recordings/extractSeries';
 import { sliceSeries } from '@/core/recordings/feedEngine';
 import { describeLimitations } from '@/core/recordings/listFittingExperiments';
 import { type InputFeeds, requireFeeds } from '@/core/recordings/matchInputs';
-import { readControlValues } from '@/core/recordings/readControlValues';
+import { readControlValues, readKeptValues } from '@/core/recordings/exportedSettings';
 import { readRecording } from '@/core/recordings/readRecording';
 import { MAX_RECORDING_BYTES, RECORDING_REFUSALS } from '@/core/recordings/refusals';
 import { runToCompletion } from '@/core/common/slices';
@@ -21,6 +21,8 @@ export interface LoadedRecording {
   pauseTimes: number[];
   /** The control values that the file holds, if this app exported it. */
   controlValues: [bufferId: string, value: number][];
+  /** The table rows that the file holds, by buffer id, if this app exported it. */
+  keptValues: Map<string, Float64Array>;
   /** What the import screen would point out. */
   warnings: string[];
 }
@@ -57,6 +59,7 @@ export function loadRecording(
     feeds: range ? cropFeeds(feeds, range, mapped.originSeconds) : feeds,
     pauseTimes: mapped.pauseTimes,
     controlValues: readControlValues(recording, experiment),
+    keptValues: readKeptValues(recording, experiment),
     warnings: [...new Set([...notes, ...describeLimitations(experiment, feeds), ...rowWarnings])],
   };
 }

@@ -44,6 +44,7 @@ async function replayFiles(
   if (port === undefined) {
     const engine = new Engine(experiment);
     setControls(engine, controlValues);
+    engine.setTableColumns(recording.keptValues);
     runToCompletion(feedEngine(engine, feeds, pauseTimes));
     if (exportTarget) {
       const { path, format } = exportTarget;
@@ -55,6 +56,7 @@ async function replayFiles(
   } else {
     const session = createReplaySession(experiment, feeds, createSystemClock());
     setControls(session.run, controlValues);
+    session.run.setTableColumns(recording.keptValues);
     output.log((await serveOnLoopback(session, port)).controlUrl);
   }
   for (const warning of warnings) output.error(warning);

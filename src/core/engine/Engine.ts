@@ -160,6 +160,16 @@ export class Engine implements RunData {
     this.editTables([bufferId], () => []);
   }
 
+  /** Replaces the rows of the table columns that `valuesById` names. */
+  setTableColumns(valuesById: ReadonlyMap<string, ArrayLike<number>>): void {
+    this.changeStaticBuffers(() => {
+      for (const column of this.steps.tableSteps.flatMap((step) => step.columns)) {
+        const values = column && valuesById.get(column.definition.id);
+        if (values) column.setValues(values);
+      }
+    });
+  }
+
   /** Takes over the control values and table rows of another run of the same experiment. */
   copyStaticValues(source: Pick<RunData, 'buffers'>): void {
     this.changeStaticBuffers(() => {

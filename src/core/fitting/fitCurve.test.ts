@@ -56,7 +56,7 @@ it.each(CASES)('contains the true %s within ±1σ in 60 to 76 percent of trials'
   });
 });
 
-it('finds the period of a damped sine at any scale, phase and damping', async () => {
+it('finds the period of a damped sine at any scale, phase and damping', () => {
   const createDecimalArbitrary = (min, max) =>
     fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
   const property = fc.property(
@@ -74,7 +74,7 @@ it('finds the period of a damped sine at any scale, phase and damping', async ()
       expect(Math.abs(value - period)).toBeLessThan(5 * standardError);
     },
   );
-  await fc.assert(property, { numRuns: 40 });
+  fc.assert(property, { numRuns: 40 });
 });
 
 it.each([-40, -5, -0.5, 0.5, 5, 15])('finds an exponential of %d e-foldings', (foldings) => {

@@ -142,7 +142,7 @@ describe('refusals', () => {
     expect(importFile(zip).notes).toEqual([expect.stringContaining('b.csv: Row 2')]);
   });
 
-  it('throws nothing but a RecordingError for a corrupted file', async () => {
+  it('throws nothing but a RecordingError for a corrupted file', () => {
     const originals = [
       strToU8(CLEAN),
       createZip({ 'a.csv': CLEAN, 'Metadata.csv': 'platform\nios' }),
@@ -157,7 +157,7 @@ describe('refusals', () => {
         return error instanceof RecordingError;
       }
     });
-    await fc.assert(property, { numRuns: 500 });
+    fc.assert(property, { numRuns: 500 });
   });
 });
 

@@ -5,8 +5,10 @@ import { exportRun } from '@/core/export/exportRun';
 import { BUILT_IN_EXPERIMENTS, findBuiltInExperiment } from '@/experiments';
 import { createTimes, finishRun, getValues, parseExperiment } from '@test/engineHelpers';
 import { createZip, importFile } from '@test/recordingHelpers';
+import { readKeptValues } from './exportedSettings';
 import { feedEngine } from './feedEngine';
 import { requireFeeds } from './matchInputs';
+import { readRecording } from './readRecording';
 import { runToCompletion } from '../common/slices';
 
 const FORMATS = ['csv', 'tsv'].flatMap((format) =>
@@ -28,7 +30,7 @@ function getInputValues(engine) {
   return bufferIds.filter(Boolean).map((bufferId) => [bufferId, getValues(engine, bufferId)]);
 }
 
-it('imports any values that it exported, under any names, on two clocks', async () => {
+it('imports any values that it exported, under any names, on two clocks', () => {
   const experiment = parseExperiment({
     inputs: [
       { id: 'slow', kind: 'light', outputs: { t: 'slowTime', value: 'lamp' } },
@@ -59,7 +61,7 @@ it('imports any values that it exported, under any names, on two clocks', async 
     finishRun(engine);
     expect(getInputValues(exportAndImport(engine, options))).toEqual(getInputValues(engine));
   });
-  await fc.assert(property, { numRuns: 60 });
+  fc.assert(property, { numRuns: 60 });
 });
 
 const recordedExperiments = BUILT_IN_EXPERIMENTS.filter(
@@ -78,6 +80,23 @@ it.each(recordedExperiments)('imports the export of $id to the same samples', (e
   finishRun(engine);
   expect(getInputValues(exportAndImport(engine, FORMATS[1]))).toEqual(getInputValues(engine));
 });
+
+it.each(FORMATS)(
+  'restores the kept points of a $format export with "$decimalSeparator"',
+  (options) => {
+    const pendulum = findBuiltInExperiment('pendulum');
+    const keptIds = pendulum.steps.find(({ op }) => op === 'append').outputs;
+    const expected = new Map(keptIds.map((id, index) => [id, Float64Array.of(0.25, 1.5 + index)]));
+    const engine = new Engine(pendulum);
+    engine.appendSamples(pendulum.inputs[0].id, { times: [1, 2, 3], channels: { x: [0.5, 0, 1] } });
+    engine.setTableColumns(expected);
+    const bytes = Buffer.concat([...exportRun(engine, options)]);
+
+    const recording = runToCompletion(readRecording([{ name: 'Pendulum.csv', bytes }]));
+
+    expect(readKeptValues(recording, pendulum)).toEqual(expected);
+  },
+);
 
 it('does not pair values that were exported without their times with another clock', () => {
   const experiment = parseExperiment({

@@ -6,7 +6,7 @@ import { isControlType } from '@/core/experiment/elementSchema';
 import type { Experiment, ViewDefinition } from '@/core/experiment/schema';
 import { listElements } from '@/core/experiment/views';
 import type { ExperimentFit } from '@/core/recordings/listFittingExperiments';
-import { readControlValues } from '@/core/recordings/readControlValues';
+import { readControlValues, readKeptValues } from '@/core/recordings/exportedSettings';
 import type { Recording } from '@/core/recordings/types';
 import { EngineController } from '@/core/session/EngineController';
 import { useServices } from '@/services/ServicesContext';
@@ -71,6 +71,7 @@ function createEngine(experiment: Experiment, recording: Recording): Engine {
   for (const [bufferId, value] of readControlValues(recording, experiment)) {
     engine.setParameter(bufferId, value);
   }
+  engine.setTableColumns(readKeptValues(recording, experiment));
   return engine;
 }
 

@@ -14,13 +14,13 @@ interface ColumnListProps {
   table: RecordingTable;
   mapping: ColumnMapping;
   /** Columns whose one value restores a control of the experiment that exported the file. */
-  controlColumns: readonly RecordingColumn[];
+  settingColumns: readonly RecordingColumn[];
   onSelect(column: RecordingColumn): void;
 }
 
 /** The columns of one table, each with its first values and what it is read as. */
 export function ColumnList(props: ColumnListProps): ReactElement {
-  const { title, table, mapping, controlColumns, onSelect } = props;
+  const { title, table, mapping, settingColumns, onSelect } = props;
   const palette = usePalette();
   return (
     <>
@@ -30,7 +30,7 @@ export function ColumnList(props: ColumnListProps): ReactElement {
       <Card style={styles.card}>
         {table.columns.map((column, index) => {
           const role = mapping.get(column);
-          const isSetting = !role && controlColumns.includes(column);
+          const isSetting = !role && settingColumns.includes(column);
           const isUsed = role !== undefined || isSetting;
           const usageText = isSetting ? 'Saved setting' : describeRole(role);
           const usedTone = isQuestion(role) ? 'warning' : 'accent';

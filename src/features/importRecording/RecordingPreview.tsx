@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { getBaseName } from '@/core/common/text';
 import { extractSeries } from '@/core/recordings/extractSeries';
 import { getSensorLabel } from '@/core/recordings/matchInputs';
-import { findControlColumns } from '@/core/recordings/readControlValues';
+import { findSettingColumns } from '@/core/recordings/exportedSettings';
 import type { ColumnReference } from '@/core/recordings/types';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
@@ -43,9 +43,7 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
   const skippedRows = describeSkippedRows(series, hasSeveralTables);
   const [question] = mapped.problems.values();
   const { sourceExperiment } = detection;
-  const controlColumns = sourceExperiment
-    ? [...findControlColumns(recording, sourceExperiment).values()]
-    : [];
+  const settingColumns = sourceExperiment ? findSettingColumns(recording, sourceExperiment) : [];
 
   return (
     <ImportLayout
@@ -100,7 +98,7 @@ export function RecordingPreview(opened: OpenedRecording): ReactElement {
           title={hasSeveralTables ? getBaseName(table.fileName) : 'Columns'}
           table={table}
           mapping={mapping}
-          controlColumns={controlColumns}
+          settingColumns={settingColumns}
           onSelect={(column) => setEditedColumn({ table, column })}
         />
       ))}

@@ -143,7 +143,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     expect(getLastValue(engine, 'period')).toBeNaN();
   });
 
-  it('gives the same results for any split into batches', async () => {
+  it('gives the same results for any split into batches', () => {
     const [times, values] = sampleSignal((t) => (t < 4 ? getSine(t) : 0), {
       seconds: 7,
       rateHz: 50,
@@ -161,7 +161,7 @@ describe.each(['window', 'longestStableSegment'])('mode %s', (mode) => {
     const property = fc.property(fc.uniqueArray(fc.nat(times.length)), (indices) => {
       expect(analyzeBatches(indices.sort((a, b) => a - b))).toEqual(expected);
     });
-    await fc.assert(property, { numRuns: 10 });
+    fc.assert(property, { numRuns: 10 });
   });
 
   it('does no more work late in a run than early', () => {

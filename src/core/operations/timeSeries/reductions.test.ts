@@ -66,7 +66,7 @@ describe('over a window', () => {
     { minLength: 20, maxLength: 150 },
   );
 
-  it('equals the direct sum over each window', async () => {
+  it('equals the direct sum over each window', () => {
     const property = fc.property(samples, fc.constantFrom(0.03, 0.25, 1), (rows, windowSeconds) => {
       const times = rows.map((_, index) => getSum(rows.slice(0, index + 1).map(([n]) => n)) / 256);
       const values = rows.map(([, value]) => value);
@@ -93,7 +93,7 @@ describe('over a window', () => {
           );
         });
     });
-    await fc.assert(property, { numRuns: 30 });
+    fc.assert(property, { numRuns: 30 });
   });
 
   it('does not reach back across a pause', () => {

@@ -40,6 +40,9 @@ export const SHOTS: Shot[] = [
       await press(page, 'Title');
       await getField(page, 'Title').fill('Tuning fork');
       await capture('editor-meta');
+      await press(page, 'Change icon');
+      await capture('editor-icon');
+      await press(page, 'Close');
       await press(page, 'Cancel');
       await capture('editor-unsaved');
       page.on('dialog', (dialog) => void dialog.accept());
@@ -84,6 +87,8 @@ export const SHOTS: Shot[] = [
       await page.getByLabel('Search experiments and runs').fill('lift ride');
       await press(page, 'Options for Lift ride');
       await capture('my-experiment-menu');
+      await press(page, 'Delete');
+      await capture('my-experiment-delete');
     },
   },
 ];

@@ -25,6 +25,9 @@ export const SHOTS: Shot[] = [
       await capture('pendulum-details');
       await press(page, 'Trials', 'tab');
       await capture('pendulum-trials');
+      await press(page, 'Delete all rows');
+      await capture('pendulum-trials-delete');
+      await press(page, 'Cancel');
 
       await press(page, 'Result', 'tab');
       await page.getByLabel('Length L in m').fill('0.6');
